@@ -1,0 +1,45 @@
+import { MAX_UTC_OFFSET_MINUTES, type MeasurementFilter } from '@/domain/measurements/measurement';
+import { toSearchText } from '@/domain/text/searchText';
+import { DAY_MS, MINUTE_MS } from '@/domain/time/duration';
+import type { SqlValue } from '@/platform/database';
+
+export interface SqlCondition {
+  sql: string;
+  parameters: SqlValue[];
+}
+
+/** A measurement's own local time, as `LocalMs`. */
+export const LOCAL_MS_SQL = `(taken_at + utc_offset_minutes * ${MINUTE_MS})`;
+
+const MAX_UTC_OFFSET_MS = MAX_UTC_OFFSET_MINUTES * MINUTE_MS;
+
+export function joinConditions(conditions: SqlCondition[]): SqlCondition {
+  return {
+    sql: conditions.map(({ sql }) => sql).join(' AND ') || 'TRUE',
+    parameters: conditions.flatMap(({ parameters }) => parameters),
+  };
+}
+
+export function buildFilterCondition(filter: MeasurementFilter): SqlCondition {
+  const { scaleType, dayRange, noteQuery } = filter;
+  const conditions: SqlCondition[] = [];
+  if (scaleType !== undefined) {
+    conditions.push({ sql: 'scale_type = ?', parameters: [scaleType] });
+  }
+  if (dayRange !== undefined) {
+    const firstMs = dayRange.firstDay * DAY_MS;
+    const lastMs = (dayRange.lastDay + 1) * DAY_MS - 1;
+    conditions.push(
+      // The wider bounds on taken_at let the query use an index.
+      {
+        sql: 'taken_at BETWEEN ? AND ?',
+        parameters: [firstMs - MAX_UTC_OFFSET_MS, lastMs + MAX_UTC_OFFSET_MS],
+      },
+      { sql: `${LOCAL_MS_SQL} BETWEEN ? AND ?`, parameters: [firstMs, lastMs] },
+    );
+  }
+  if (noteQuery) {
+    conditions.push({ sql: 'instr(search_text, ?) > 0', parameters: [toSearchText(noteQuery)] });
+  }
+  return joinConditions(conditions);
+}

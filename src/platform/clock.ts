@@ -1,0 +1,13 @@
+export interface CalendarPreferences {
+  uses24HourClock: boolean;
+  /** 0 is Sunday. */
+  firstWeekday: number;
+}
+
+/** Each call reads the phone's current value. */
+export interface Clock {
+  getNowEpochMs(): number;
+  /** An IANA name that `Intl.DateTimeFormat` accepts. */
+  getTimeZone(): string;
+  getCalendarPreferences(): CalendarPreferences;
+}

@@ -1,0 +1,18 @@
+import { openDatabaseAsync } from 'expo-sqlite';
+import type { Database, SqlValue } from '../database';
+
+const DATABASE_NAME = 'tidemark.db';
+
+export async function openExpoDatabase(): Promise<Database> {
+  // Without useNewConnection, Android shares one handle between wrappers, and either can close it.
+  const sqlite = await openDatabaseAsync(DATABASE_NAME, { useNewConnection: true });
+  return {
+    executeScript: (sql) => sqlite.execAsync(sql),
+    async executeStatement(sql, parameters) {
+      await sqlite.runAsync(sql, parameters);
+    },
+    selectRows: <Row>(sql: string, parameters: SqlValue[] = []) =>
+      sqlite.getAllAsync<Row>(sql, parameters),
+    close: () => sqlite.closeAsync(),
+  };
+}

@@ -19,6 +19,7 @@ interface AlarmRow {
   scheduled_notification_id: string | null;
   scheduled_until: number | null;
   pending_prompt_at: number | null;
+  prompts_recorded_until: number | null;
   created_at: number;
   updated_at: number;
 }
@@ -39,6 +40,7 @@ function toRow(alarm: Alarm): AlarmRow {
     scheduled_notification_id: alarm.scheduledNotificationId,
     scheduled_until: alarm.scheduledUntil,
     pending_prompt_at: alarm.pendingPromptAt,
+    prompts_recorded_until: alarm.promptsRecordedUntil,
     created_at: alarm.createdAt,
     updated_at: alarm.updatedAt,
   };
@@ -60,6 +62,7 @@ function fromRow(row: AlarmRow): Alarm {
     scheduledNotificationId: row.scheduled_notification_id,
     scheduledUntil: row.scheduled_until,
     pendingPromptAt: row.pending_prompt_at,
+    promptsRecordedUntil: row.prompts_recorded_until,
     createdAt: row.created_at,
     updatedAt: row.updated_at,
   };

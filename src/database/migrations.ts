@@ -19,6 +19,7 @@ export const MIGRATIONS = [
     scheduled_notification_id TEXT,
     scheduled_until INTEGER,
     pending_prompt_at INTEGER,
+    prompts_recorded_until INTEGER,
     created_at INTEGER NOT NULL,
     updated_at INTEGER NOT NULL,
     CHECK ((mask_from_hour IS NULL) = (mask_to_hour IS NULL)),

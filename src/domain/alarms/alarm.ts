@@ -12,6 +12,7 @@ export interface AlarmSettings extends Schedule {
 
 /** The fields that only the scheduler writes. Changing them leaves `updatedAt` alone. */
 export interface SchedulerState {
+  /** Null while the alarm is disabled, and from an edit until the end of the next sync. */
   nextFireAt: number | null;
   /** The id of the request that covers `nextFireAt`, or null if none is scheduled. */
   scheduledNotificationId: string | null;
@@ -19,6 +20,8 @@ export interface SchedulerState {
   scheduledUntil: number | null;
   /** The latest occurrence that fired and has not been answered or dismissed. */
   pendingPromptAt: number | null;
+  /** The latest recorded prompt or edit. No prompt up to this instant becomes pending again. */
+  promptsRecordedUntil: number | null;
 }
 
 export interface Alarm extends AlarmSettings, SchedulerState {
@@ -32,6 +35,7 @@ export const EMPTY_SCHEDULER_STATE: SchedulerState = {
   scheduledNotificationId: null,
   scheduledUntil: null,
   pendingPromptAt: null,
+  promptsRecordedUntil: null,
 };
 
 export function getAlarmTitle({ name }: Pick<AlarmSettings, 'name'>): string {

@@ -137,6 +137,8 @@ export async function runSync(
 
   // If the prompts could not be recorded, their notifications are the only trace of them.
   for (const notification of recordedAlarms === null ? [] : delivered) {
+    // A due repeating request replaces its own notification, and may just have done so.
+    if (skippedIds.includes(notification.requestId)) continue;
     if (isObsolete(notification, alarms, timeZone)) {
       await notifier.clearDelivered(notification.requestId).catch(recordFailure);
     }

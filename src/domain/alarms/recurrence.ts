@@ -7,7 +7,7 @@ import {
   type LocalDateTime,
   type LocalMs,
 } from '@/domain/time/localTime';
-import { toEpochMs, toLocalMs } from '@/domain/time/timeZone';
+import { findStableOffsetMs, toEpochMs, toLocalMs } from '@/domain/time/timeZone';
 
 export const INTERVAL_UNITS = ['min', 'hour', 'day', 'week'] as const;
 export type IntervalUnit = (typeof INTERVAL_UNITS)[number];
@@ -77,21 +77,29 @@ export function listOccurrences(
 
   // Start one interval early: a DST gap may have moved that candidate past afterEpochMs.
   let candidateMs = findCandidateFrom(toLocalMs(afterEpochMs, timeZone) - intervalMs);
+  let previousEpochMs = afterEpochMs;
   let stepCount = 0;
   const occurrences: number[] = [];
   while (occurrences.length < occurrenceCount && stepCount < MAX_STEP_COUNT) {
+    // Each step covers one local hour, since masks apply to whole hours.
     stepCount += 1;
-    if (isMasked(schedule, candidateMs)) {
-      const nextHourMs = (Math.floor(candidateMs / HOUR_MS) + 1) * HOUR_MS;
-      candidateMs = findCandidateFrom(nextHourMs);
-      continue;
+    const nextHourMs = (Math.floor(candidateMs / HOUR_MS) + 1) * HOUR_MS;
+    if (!isMasked(schedule, candidateMs)) {
+      const offsetMs = findStableOffsetMs(candidateMs, timeZone);
+      while (candidateMs < nextHourMs && occurrences.length < occurrenceCount) {
+        const epochMs =
+          offsetMs === null
+            ? resolveCandidate(schedule, candidateMs, timeZone)
+            : candidateMs - offsetMs;
+        if (epochMs !== null && epochMs > previousEpochMs) {
+          occurrences.push(epochMs);
+          previousEpochMs = epochMs;
+          stepCount = 0;
+        }
+        candidateMs += intervalMs;
+      }
     }
-    const epochMs = resolveCandidate(schedule, candidateMs, timeZone);
-    if (epochMs !== null && epochMs > (occurrences.at(-1) ?? afterEpochMs)) {
-      occurrences.push(epochMs);
-      stepCount = 0;
-    }
-    candidateMs += intervalMs;
+    candidateMs = findCandidateFrom(nextHourMs);
   }
   return occurrences;
 }

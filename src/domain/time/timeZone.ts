@@ -59,6 +59,12 @@ export function toLocalMs(epochMs: number, timeZone: string): LocalMs {
   return epochMs + getOffsetMs(epochMs, timeZone);
 }
 
+/** Returns the UTC offset for the hours around `localMs`, or null within a day of a transition. */
+export function findStableOffsetMs(localMs: LocalMs, timeZone: string): number | null {
+  const offsetMs = getOffsetMs(localMs - DAY_MS, timeZone);
+  return offsetMs === getOffsetMs(localMs + DAY_MS, timeZone) ? offsetMs : null;
+}
+
 /**
  * A repeated local time resolves to its first pass. A local time that a transition removes moves
  * forward by the gap, so `toLocalMs` of the result differs from `localMs`.

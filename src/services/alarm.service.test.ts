@@ -107,4 +107,13 @@ describe('with 30 enabled alarms', () => {
 
     expect(await phone.advanceTo('2027-01-11T13:00')).toHaveLength(29 + 30);
   });
+
+  test('due requests count against the limit, so that none of the plan vanishes', async () => {
+    phone.setClock('2027-01-11T11:00');
+    await phone.scheduler.syncNotifications();
+
+    const requests = [...phone.notifier.requests.values()];
+
+    expect(requests.filter(({ body }) => body.includes('Open Tidemark'))).toHaveLength(30);
+  });
 });

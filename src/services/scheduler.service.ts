@@ -7,7 +7,7 @@ import { MINUTE_MS, SECOND_MS } from '@/domain/time/duration';
 import type { Unsubscribe } from '@/lib/emitter';
 import type { NotificationPermission } from '@/platform/notifier';
 
-export interface SchedulerStatus {
+interface SchedulerStatus {
   /** Null until it is first read. */
   permission: NotificationPermission | null;
   /** A step of the last sync failed. An alarm that could not be scheduled says so itself. */

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { planNotifications } from './notificationPlan';
 import { listOccurrences } from './recurrence';
 import { HOUR_MS, WEEK_MS } from '@/domain/time/duration';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { findLatestOccurrence, listOccurrences } from './recurrence';
 import { DAY_MS, MINUTE_MS } from '@/domain/time/duration';
 import { createScheduleArbitrary, timeArbitrary } from '@test/support/scheduleArbitraries';

@@ -142,12 +142,12 @@ test('lists the ids of scheduled requests', async () => {
 });
 
 test.each([
-  ['cancel', 'cancelScheduledNotificationAsync'],
-  ['clearDelivered', 'dismissNotificationAsync'],
-])('%s calls %s', async (method, libraryFunction) => {
+  ['cancel', Notifications.cancelScheduledNotificationAsync],
+  ['clearDelivered', Notifications.dismissNotificationAsync],
+])('%s passes the request id on', async (method, libraryFunction) => {
   await notifier[method]('request');
 
-  expect(Notifications[libraryFunction]).toHaveBeenCalledWith('request');
+  expect(libraryFunction).toHaveBeenCalledWith('request');
 });
 
 test('lists delivered notifications in milliseconds, also those without data', async () => {

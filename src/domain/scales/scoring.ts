@@ -1,5 +1,4 @@
 import { QUESTIONNAIRES } from './questionnaires';
-import type { ScaleDraft } from './scaleDefinition';
 import type { QuestionnaireType } from './scaleType';
 
 const SELF_HARM_ITEM_INDEX = 18;
@@ -20,6 +19,9 @@ export function calculateScore(scaleType: QuestionnaireType, items: number[]): n
 }
 
 /** True if depression item 19 has an answer above the lowest. */
-export function needsSupportMessage({ scaleType, items }: ScaleDraft<QuestionnaireType>): boolean {
+export function needsSupportMessage(
+  scaleType: QuestionnaireType,
+  items: (number | null)[],
+): boolean {
   return scaleType === 'zungDep' && (items[SELF_HARM_ITEM_INDEX] ?? 0) >= SELF_HARM_MIN_ANSWER;
 }

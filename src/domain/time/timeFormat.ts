@@ -8,6 +8,7 @@ import {
   type EpochDay,
   type LocalMs,
 } from './localTime';
+import { toLocalMs } from './timeZone';
 import { formatCount } from '@/domain/text/count';
 
 const WEEKDAY_NAMES = 'Sunday Monday Tuesday Wednesday Thursday Friday Saturday'.split(' ');
@@ -68,6 +69,14 @@ export function formatDayAndTime(
   { today, uses24HourClock }: { today: EpochDay; uses24HourClock: boolean },
 ): string {
   return `${formatDay(getEpochDay(localMs), today)}, ${formatTime(localMs, uses24HourClock)}`;
+}
+
+/** Like `formatDayAndTime`, for an instant. */
+export function formatInstant(
+  epochMs: number,
+  options: { timeZone: string; today: EpochDay; uses24HourClock: boolean },
+): string {
+  return formatDayAndTime(toLocalMs(epochMs, options.timeZone), options);
 }
 
 /** Returns "45 min", "2 h", "7 h 30 min" or, from two days on, "3 days". */

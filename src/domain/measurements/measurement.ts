@@ -4,6 +4,7 @@ import { findValueError } from '@/domain/scales/scales';
 import { findLengthError } from '@/domain/text/length';
 import { MINUTE_MS } from '@/domain/time/duration';
 import type { DayRange, LocalMs } from '@/domain/time/localTime';
+import { getUtcOffsetMinutes, toEpochMs } from '@/domain/time/timeZone';
 
 export const MAX_UTC_OFFSET_MINUTES = 18 * 60;
 const MAX_NOTE_LENGTH = 500;
@@ -58,4 +59,20 @@ export function findFutureTimeError(takenAt: number, nowEpochMs: number): string
 
 export function findMeasurementError({ value, note }: Measurement): string | null {
   return findValueError(value) ?? findNoteError(note);
+}
+
+/**
+ * Returns `original` moved to another local time. An entry that was taken in another zone keeps
+ * its UTC offset; any other takes the offset that `timeZone` has at the new time.
+ */
+export function moveTakenTime(original: TakenTime, localMs: LocalMs, timeZone: string): TakenTime {
+  const { takenAt, utcOffsetMinutes } = original;
+  if (utcOffsetMinutes !== getUtcOffsetMinutes(takenAt, timeZone)) {
+    return { takenAt: localMs - utcOffsetMinutes * MINUTE_MS, utcOffsetMinutes };
+  }
+  return createTakenTime(toEpochMs(localMs, timeZone), timeZone);
+}
+
+export function createTakenTime(takenAt: number, timeZone: string): TakenTime {
+  return { takenAt, utcOffsetMinutes: getUtcOffsetMinutes(takenAt, timeZone) };
 }

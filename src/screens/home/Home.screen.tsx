@@ -1,0 +1,67 @@
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
+import { AlarmCard } from './components/AlarmCard';
+import { HeroCard } from './components/HeroCard';
+import { PendingPromptCard } from './components/PendingPromptCard';
+import { QuickTiles } from './components/QuickTiles';
+import { SchedulerNotice } from './components/SchedulerNotice';
+import { useAlarmStatuses } from './useAlarmStatuses';
+import { Button } from '@/components/Button';
+import { Card, SectionHeading } from '@/components/Card';
+import { EmptyState } from '@/components/EmptyState';
+import { QueryView } from '@/components/QueryView';
+import { useDiaryQuery } from '@/hooks/useDiaryQuery';
+import { useServices } from '@/hooks/useServices';
+import { TabLayout, TabScrollView } from '@/layouts/Tab.layout';
+import type { TabScreenProps } from '@/navigation/routes';
+import { BackupReminder } from '@/screens/backup/components/BackupReminder';
+
+export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactNode {
+  const { alarms } = useServices();
+  const query = useDiaryQuery(['alarms'], alarms.listAlarms);
+  const alarmStatuses = useAlarmStatuses(query.data ?? []);
+  const addAlarmAction = {
+    label: 'Add alarm',
+    icon: Plus,
+    onPress: () => navigation.navigate('AlarmEditor', { alarm: null }),
+  };
+
+  return (
+    <TabLayout title="Tidemark">
+      <TabScrollView>
+        <HeroCard alarmStatuses={alarmStatuses} />
+        {alarmStatuses.map(
+          ({ alarm }) =>
+            alarm.pendingPromptAt !== null && (
+              <PendingPromptCard key={alarm.id} alarm={alarm} promptedAt={alarm.pendingPromptAt} />
+            ),
+        )}
+        <SchedulerNotice alarmStatuses={alarmStatuses} />
+        <QuickTiles />
+        <QueryView query={query}>
+          {({ length: alarmCount }) =>
+            alarmCount === 0 ? (
+              <Card className="grow">
+                <EmptyState
+                  illustration="alarm"
+                  title="No alarms yet"
+                  message="An alarm reminds you to note how you feel, at the times that suit you."
+                  action={addAlarmAction}
+                />
+              </Card>
+            ) : (
+              <>
+                <SectionHeading>Alarms</SectionHeading>
+                {alarmStatuses.map(({ alarm, status }) => (
+                  <AlarmCard key={alarm.id} alarm={alarm} status={status} />
+                ))}
+                <Button {...addAlarmAction} variant="secondary" />
+              </>
+            )
+          }
+        </QueryView>
+        <BackupReminder />
+      </TabScrollView>
+    </TabLayout>
+  );
+}

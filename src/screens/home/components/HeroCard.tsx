@@ -1,0 +1,80 @@
+import { useNavigation } from '@react-navigation/native';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import type { AlarmWithStatus } from '../useAlarmStatuses';
+import { HeroBackground } from './HeroBackground';
+import { Button } from '@/components/Button';
+import { Text } from '@/components/Text';
+import { getAlarmTitle, type Alarm } from '@/domain/alarms/alarm';
+import { getEpochDay } from '@/domain/time/localTime';
+import { formatDay, formatDuration, formatTime } from '@/domain/time/timeFormat';
+import { toLocalMs } from '@/domain/time/timeZone';
+import { useLocalTime } from '@/hooks/useLocalTime';
+
+interface NextPrompt {
+  alarm: Alarm;
+  fireAt: number;
+}
+
+/** Considers only the alarms that will really ring. */
+function findNextPrompt(alarmStatuses: AlarmWithStatus[]): NextPrompt | undefined {
+  return alarmStatuses
+    .flatMap(({ alarm, status }) =>
+      status.type === 'ringing' || status.type === 'limited'
+        ? [{ alarm, fireAt: status.nextFireAt }]
+        : [],
+    )
+    .sort((a, b) => a.fireAt - b.fireAt)[0];
+}
+
+function NextPromptText({ alarm, fireAt }: NextPrompt): ReactNode {
+  const { nowEpochMs, timeZone, today, uses24HourClock } = useLocalTime();
+  const localMs = toLocalMs(fireAt, timeZone);
+  return (
+    <>
+      <Text variant="caption" className="font-medium text-on-hero-muted">
+        {`Next prompt · ${formatDay(getEpochDay(localMs), today)}`}
+      </Text>
+      <Text variant="display" className="text-on-hero">
+        {formatTime(localMs, uses24HourClock)}
+      </Text>
+      <Text className="font-medium text-on-hero">
+        {`${getAlarmTitle(alarm)}, in ${formatDuration(fireAt - nowEpochMs)}`}
+      </Text>
+    </>
+  );
+}
+
+export function HeroCard({ alarmStatuses }: { alarmStatuses: AlarmWithStatus[] }): ReactNode {
+  const navigation = useNavigation();
+  const nextPrompt = findNextPrompt(alarmStatuses);
+  return (
+    <View className="overflow-hidden rounded-3xl bg-hero-start">
+      <HeroBackground />
+      <View className="gap-5 p-5">
+        <View accessible className="pr-5">
+          {nextPrompt ? (
+            <NextPromptText {...nextPrompt} />
+          ) : (
+            <>
+              <Text variant="largeTitle" className="text-on-hero">
+                How are you?
+              </Text>
+              <Text className="pt-1 text-on-hero-muted">
+                It takes seconds, and stays on your phone.
+              </Text>
+            </>
+          )}
+        </View>
+        <Button
+          label="Measure now"
+          icon={Plus}
+          variant="onHero"
+          className="min-h-14"
+          onPress={() => navigation.navigate('MeasureNow')}
+        />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,86 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { HistoryFilters } from './components/HistoryFilters';
+import { HistoryRow } from './components/HistoryRow';
+import type { HistoryItem } from './historyItems';
+import { useHistoryQuery } from './hooks/useHistoryQuery';
+import { EmptyState } from '@/components/EmptyState';
+import { NoMeasurements } from '@/components/NoMeasurements';
+import { QueryView } from '@/components/QueryView';
+import { useFrequentScaleTypes } from '@/hooks/useFrequentScaleTypes';
+import { TabLayout, TabScrollView } from '@/layouts/Tab.layout';
+import type { TabScreenProps } from '@/navigation/routes';
+
+export function HistoryScreen({ navigation, route }: TabScreenProps<'History'>): ReactNode {
+  const { params = {} } = route;
+  const { scaleType, epochDay } = params;
+  const [searchText, setSearchText] = useState('');
+  const noteQuery = searchText.trim();
+  const dayRange = epochDay === undefined ? undefined : { firstDay: epochDay, lastDay: epochDay };
+  const query = useHistoryQuery({ scaleType, dayRange, noteQuery });
+  const isDiaryEmpty = useFrequentScaleTypes()?.length === 0;
+  const listRef = useRef<FlashListRef<HistoryItem>>(null);
+
+  useEffect(() => listRef.current?.scrollToTop(), [scaleType, epochDay, noteQuery]);
+
+  function clearFilters(): void {
+    setSearchText('');
+    navigation.setParams({ scaleType: undefined, epochDay: undefined });
+  }
+
+  function loadNextPage(): void {
+    if (query.hasNextPage) void query.fetchNextPage({ cancelRefetch: false });
+  }
+
+  const emptyState = isDiaryEmpty ? (
+    <NoMeasurements
+      illustration="diary"
+      title="No measurements recorded"
+      message="Everything you record will be listed here, newest first."
+    />
+  ) : (
+    <EmptyState
+      illustration="search"
+      title="No matching entries"
+      message="Try another word or another scale."
+      action={{ label: 'Clear filters', onPress: clearFilters }}
+    />
+  );
+
+  return (
+    <TabLayout
+      title="History"
+      headerContent={
+        !isDiaryEmpty && (
+          <HistoryFilters
+            params={params}
+            searchText={searchText}
+            onParamsChange={navigation.setParams}
+            onSearchTextChange={setSearchText}
+          />
+        )
+      }
+    >
+      {query.data?.length && !query.isError ? (
+        <FlashList
+          ref={listRef}
+          data={query.data}
+          renderItem={({ item }) => <HistoryRow item={item} />}
+          keyExtractor={(item) => item.key}
+          getItemType={(item) => item.type}
+          onEndReached={loadNextPage}
+          onEndReachedThreshold={2}
+          // By default the list would scroll to keep a newly saved entry above the visible rows.
+          maintainVisibleContentPosition={{ disabled: true }}
+          keyboardDismissMode="on-drag"
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 16 }}
+        />
+      ) : (
+        <TabScrollView>
+          <QueryView query={query}>{() => emptyState}</QueryView>
+        </TabScrollView>
+      )}
+    </TabLayout>
+  );
+}

@@ -1,0 +1,26 @@
+/* Corrects how phone libraries render in a browser. None of this reaches the phone. */
+
+/* HeroUI animates the thumb's `start`, which Reanimated does not apply on the web. */
+.switch__root .switch__thumb {
+  inset-inline-start: 2px !important;
+  transition: inset-inline-start 0.15s;
+}
+.switch__root[aria-checked='true'] .switch__thumb {
+  inset-inline-start: 18px !important;
+}
+
+/* CSS has no box-none, so the toast layer would block every click. */
+.pointer-events-box-none {
+  pointer-events: none !important;
+}
+.toast__root {
+  pointer-events: auto;
+}
+
+/* The app draws its own focus border, and a phone shows no scrollbar track. */
+#preview-phone :is(input, textarea) {
+  outline: none;
+}
+#preview-phone * {
+  scrollbar-width: none;
+}

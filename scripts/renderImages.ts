@@ -1,8 +1,8 @@
-// Renders src/assets/images from src/assets/artwork. Run with `npx tsx scripts/renderImages.ts`.
-import { execFileSync } from 'node:child_process';
+// Renders src/assets/images from src/assets/artwork. Run with `npm run images`.
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { chromium } from '@playwright/test';
+import { findChromium } from './findChromium';
 
 interface ImageSpec {
   name: string;
@@ -45,8 +45,7 @@ function createHtml({ layers, scale, cornerRadiusPercent = 0 }: ImageSpec): stri
 }
 
 async function renderImages(): Promise<void> {
-  const executablePath = execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim();
-  const browser = await chromium.launch({ executablePath });
+  const browser = await chromium.launch({ executablePath: findChromium() });
   const page = await browser.newPage();
   for (const image of IMAGES) {
     await page.setViewportSize({ width: image.sizePx, height: image.sizePx });

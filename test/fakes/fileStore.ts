@@ -1,18 +1,20 @@
-import type { FileStore } from '@/platform/fileStore';
+import { DiskFullError, type FileStore } from '@/platform/fileStore';
 
 const URI_PREFIX = 'file:///cache/';
 
 export class FakeFileStore implements FileStore {
   readonly chunksByPath = new Map<string, Uint8Array[]>();
+  /** Each write reduces this, and fails if it does not fit. */
+  freeByteCount = Infinity;
 
   async appendText(path: string, text: string): Promise<void> {
     const chunks = this.chunksByPath.get(path) ?? [];
-    chunks.push(new TextEncoder().encode(text));
+    chunks.push(this.allocateChunk(new TextEncoder().encode(text)));
     this.chunksByPath.set(path, chunks);
   }
 
   async writeBytes(path: string, bytes: Uint8Array): Promise<void> {
-    this.chunksByPath.set(path, [bytes]);
+    this.chunksByPath.set(path, [this.allocateChunk(bytes)]);
   }
 
   async readBytes(path: string): Promise<Uint8Array> {
@@ -44,6 +46,14 @@ export class FakeFileStore implements FileStore {
 
   readUri(uri: string): Promise<Uint8Array> {
     return this.readBytes(uri.slice(URI_PREFIX.length));
+  }
+
+  private allocateChunk(bytes: Uint8Array): Uint8Array {
+    if (bytes.length > this.freeByteCount) {
+      throw new DiskFullError(`${bytes.length} bytes exceed freeByteCount ${this.freeByteCount}`);
+    }
+    this.freeByteCount -= bytes.length;
+    return bytes;
   }
 
   private listPathsUnder(directory: string): string[] {

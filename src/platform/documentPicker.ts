@@ -1,13 +1,16 @@
 export interface WritableDocument {
+  /** Writes UTF-8. */
   appendText(text: string): Promise<void>;
   delete(): Promise<void>;
 }
 
 export interface PickedDirectory {
+  /** Creates an empty JSON file. If `name` is taken, Android picks another and iOS rejects. */
   createFile(name: string): Promise<WritableDocument>;
 }
 
 export interface PickedFile {
+  /** On Android this can be an opaque document id, so it is not for display. */
   name: string;
   byteCount: number;
   readText(): Promise<string>;

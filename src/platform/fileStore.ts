@@ -7,7 +7,7 @@ export class DiskFullError extends Error {}
 export interface FileStore {
   /** Writes UTF-8. */
   appendText(path: string, text: string): Promise<void>;
-  writeBytes(path: string, bytes: Uint8Array): Promise<void>;
+  appendBytes(path: string, bytes: Uint8Array): Promise<void>;
   readBytes(path: string): Promise<Uint8Array>;
   /** Returns the names in a directory, or none if it is missing. */
   listDirectory(path: string): Promise<string[]>;

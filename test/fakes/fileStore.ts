@@ -7,14 +7,18 @@ export class FakeFileStore implements FileStore {
   /** Each write reduces this, and fails if it does not fit. */
   freeByteCount = Infinity;
 
-  async appendText(path: string, text: string): Promise<void> {
-    const chunks = this.chunksByPath.get(path) ?? [];
-    chunks.push(this.allocateChunk(new TextEncoder().encode(text)));
-    this.chunksByPath.set(path, chunks);
+  appendText(path: string, text: string): Promise<void> {
+    return this.appendBytes(path, new TextEncoder().encode(text));
   }
 
-  async writeBytes(path: string, bytes: Uint8Array): Promise<void> {
-    this.chunksByPath.set(path, [this.allocateChunk(bytes)]);
+  async appendBytes(path: string, bytes: Uint8Array): Promise<void> {
+    if (bytes.length > this.freeByteCount) {
+      throw new DiskFullError(`${bytes.length} bytes exceed freeByteCount ${this.freeByteCount}`);
+    }
+    this.freeByteCount -= bytes.length;
+    const chunks = this.chunksByPath.get(path) ?? [];
+    chunks.push(bytes);
+    this.chunksByPath.set(path, chunks);
   }
 
   async readBytes(path: string): Promise<Uint8Array> {
@@ -46,14 +50,6 @@ export class FakeFileStore implements FileStore {
 
   readUri(uri: string): Promise<Uint8Array> {
     return this.readBytes(uri.slice(URI_PREFIX.length));
-  }
-
-  private allocateChunk(bytes: Uint8Array): Uint8Array {
-    if (bytes.length > this.freeByteCount) {
-      throw new DiskFullError(`${bytes.length} bytes exceed freeByteCount ${this.freeByteCount}`);
-    }
-    this.freeByteCount -= bytes.length;
-    return bytes;
   }
 
   private listPathsUnder(directory: string): string[] {

@@ -15,8 +15,9 @@ test('creates the parent directories and appends UTF-8', async () => {
   expect([...(await expoFileStore.readBytes('exports/1/a.csv'))]).toEqual([0x61, 0xc3, 0xa9]);
 });
 
-test('reads back written bytes', async () => {
-  await expoFileStore.writeBytes('exports/1/a.zip', Uint8Array.of(0, 255));
+test('appends bytes', async () => {
+  await expoFileStore.appendBytes('exports/1/a.zip', Uint8Array.of(0));
+  await expoFileStore.appendBytes('exports/1/a.zip', Uint8Array.of(255));
   expect([...(await expoFileStore.readBytes('exports/1/a.zip'))]).toEqual([0, 255]);
 });
 
@@ -41,7 +42,7 @@ test('returns a URI in the cache directory', () => {
 
 test.each([
   ['appendText', 'a'],
-  ['writeBytes', Uint8Array.of(1)],
+  ['appendBytes', Uint8Array.of(1)],
 ])('%s rejects before writing if the disk is full', async (method, content) => {
   jest.spyOn(Paths, 'availableDiskSpace', 'get').mockReturnValue(1000);
   await expect(expoFileStore[method]('exports/1/a', content)).rejects.toThrow(DiskFullError);

@@ -30,9 +30,9 @@ export const expoFileStore: FileStore = {
     assertDiskSpace(text.length * MAX_UTF8_BYTES_PER_CODE_UNIT);
     ensureFile(path).write(text, { append: true });
   },
-  async writeBytes(path, bytes) {
+  async appendBytes(path, bytes) {
     assertDiskSpace(bytes.length);
-    ensureFile(path).write(bytes);
+    ensureFile(path).write(bytes, { append: true });
   },
   readBytes: async (path) => new File(Paths.cache, path).bytes(),
   async listDirectory(path) {

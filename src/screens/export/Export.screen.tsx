@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { DateRangeCard } from './components/DateRangeCard';
+import { ExportActions } from './components/ExportActions';
+import { FilesCard } from './components/FilesCard';
+import { FormatCard } from './components/FormatCard';
+import { SummaryCard } from './components/SummaryCard';
+import { useExportForm } from './hooks/useExportForm';
+import { useExportRun } from './hooks/useExportRun';
+import { NoMeasurements } from '@/components/NoMeasurements';
+import { QueryView } from '@/components/QueryView';
+import { TabLayout, TabScrollView } from '@/layouts/Tab.layout';
+import { BackupCard } from '@/screens/backup/components/BackupCard';
+
+export function ExportScreen(): ReactNode {
+  const form = useExportForm();
+  const { query, request } = form;
+  const exportRun = useExportRun(request);
+  const hasForm = query.isSuccess && !query.data.isDiaryEmpty;
+
+  return (
+    <TabLayout title="Export">
+      <TabScrollView>
+        <QueryView query={query}>
+          {({ entryCounts, isDiaryEmpty }) =>
+            isDiaryEmpty ? (
+              <NoMeasurements
+                illustration="mail"
+                title="Nothing to export yet"
+                message="Once you have recorded something, you can email it as a spreadsheet file."
+              />
+            ) : (
+              <>
+                <SummaryCard request={request} entryCounts={entryCounts} />
+                <DateRangeCard choice={form.rangeChoice} onChange={form.setRangeChoice} />
+                <FilesCard
+                  entryCounts={entryCounts}
+                  availableTypes={form.availableTypes}
+                  selectedTypes={request.scaleTypes}
+                  onToggle={form.toggleFile}
+                  onToggleAll={form.toggleAllFiles}
+                />
+                <FormatCard />
+              </>
+            )
+          }
+        </QueryView>
+        <BackupCard />
+      </TabScrollView>
+      {(hasForm || exportRun.isRunning) && (
+        <ExportActions {...exportRun} isDisabled={request.scaleTypes.length === 0} />
+      )}
+    </TabLayout>
+  );
+}

@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Text } from '@/components/Text';
+import { findDayRangeError, formatDayRange } from '@/domain/export/exportRange';
+import type { ScaleType } from '@/domain/scales/scaleType';
+import { formatCount, formatEntryCount } from '@/domain/text/count';
+import type { EpochDay } from '@/domain/time/localTime';
+import { formatInstant } from '@/domain/time/timeFormat';
+import { useLocalTime } from '@/hooks/useLocalTime';
+import { useSettings } from '@/hooks/useServices';
+import { HeroBackground } from '@/screens/home/components/HeroBackground';
+import type { ExportRequest } from '@/services/exportFiles';
+
+interface SummaryCardProps {
+  request: ExportRequest;
+  entryCounts: Record<ScaleType, number>;
+}
+
+function describeRequest(
+  { request: { scaleTypes, dayRange }, entryCounts }: SummaryCardProps,
+  today: EpochDay,
+): [title: string, detail: string] {
+  if (findDayRangeError(dayRange) !== null) return ['No entries', 'Check the dates below'];
+  if (Object.values(entryCounts).every((count) => count === 0)) {
+    return ['No entries', 'Try a longer date range'];
+  }
+  if (scaleTypes.length === 0) return ['No files', 'Tick at least one below'];
+  const entryCount = scaleTypes.reduce((sum, scaleType) => sum + entryCounts[scaleType], 0);
+  const dates = dayRange === undefined ? 'all dates' : formatDayRange(dayRange, today);
+  return [formatEntryCount(entryCount), `${formatCount(scaleTypes.length, 'CSV file')}, ${dates}`];
+}
+
+export function SummaryCard(props: SummaryCardProps): ReactNode {
+  const localTime = useLocalTime();
+  const { lastExportAt } = useSettings();
+  const [title, detail] = describeRequest(props, localTime.today);
+  return (
+    <View className="overflow-hidden rounded-3xl bg-hero-start">
+      <HeroBackground />
+      <View accessible className="p-5 pr-9">
+        <Text variant="largeTitle" className="text-on-hero tabular-nums">
+          {title}
+        </Text>
+        <Text className="font-medium text-on-hero">{detail}</Text>
+        <Text variant="caption" className="pt-3 text-on-hero-muted">
+          {lastExportAt === null
+            ? 'No export prepared yet'
+            : `Last prepared: ${formatInstant(lastExportAt, localTime)}`}
+        </Text>
+      </View>
+    </View>
+  );
+}

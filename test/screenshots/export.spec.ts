@@ -1,0 +1,54 @@
+import { test } from '@test/support/capture';
+
+test('Export with no entry and with one', async ({ preview, capture }) => {
+  await preview.open();
+  await preview.press('Export', 'tab');
+  await capture('export-empty', { pageCount: 2 });
+  await preview.startSession('Units consumed');
+  await preview.press('2', 'radio');
+  await preview.press('Finish');
+  await preview.press('Export', 'tab');
+  await preview.getByText('1 entry saved').waitFor({ state: 'hidden' });
+  await capture('export-one', { pageCount: 1 });
+});
+
+test('Export with a diary', async ({ preview, capture }) => {
+  await preview.openSample();
+  await preview.press('Export', 'tab');
+  await capture('export', { pageCount: 4 });
+  await preview.press('Custom', 'radio');
+  await preview.press('Send by email');
+  await capture('export-draft');
+  await preview.press('Done');
+  await capture('export-custom', { pageCount: 1 });
+  await preview.pickDateTime('End date', '2026-11-25');
+  await capture('export-reversed');
+});
+
+test('Export without a mail app', async ({ preview, capture }) => {
+  await preview.openSample({ hasMailApp: false });
+  await preview.press('Export', 'tab');
+  await preview.press('Send by email');
+  await capture('export-no-mail');
+});
+
+test('Export in progress', async ({ preview, capture }) => {
+  await preview.open({ pendingCommand: { type: 'large', entryCount: 40_000 } });
+  await preview.press('Export', 'tab');
+  await preview.press('Send by email');
+  await preview.getByRole('button', 'Cancel').waitFor();
+  await preview.selectControl('Fault', 'slowRead');
+  await capture('export-progress');
+});
+
+test('Export when a read fails and while it reloads', async ({ preview, capture }) => {
+  await preview.openSample();
+  await preview.press('Export', 'tab');
+  await preview.getByText('Dates').waitFor();
+  await preview.selectControl('Fault', 'read');
+  await preview.press('7 days', 'radio');
+  await capture('export-error');
+  await preview.selectControl('Fault', 'slowRead');
+  await preview.press('Try again');
+  await capture('export-loading');
+});

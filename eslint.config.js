@@ -88,7 +88,10 @@ module.exports = defineConfig([
     files: ['src/{domain,database,services}/**'],
     ignores: TEST_FILES,
     rules: {
-      'no-restricted-imports': ['error', { patterns: ['react', 'react-native*', 'expo*'] }],
+      'no-restricted-imports': [
+        'error',
+        { patterns: ['react', 'react-native*', 'expo', 'expo-*'] },
+      ],
       'no-restricted-properties': [
         'error',
         { object: 'Date', property: 'now', message: 'Take the time from Clock or a parameter.' },

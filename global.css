@@ -53,7 +53,7 @@
       --color-control-border: #7f9094;
       --color-on-scale: #ffffff;
       --color-accent-tint: #e4efef;
-      --color-warning-tint: #f2ece3;
+      --color-warning-tint: #fdf0d7;
       --color-danger-tint: #f7e7e8;
       --color-hero-start: #0a4f55;
       --color-hero-end: #0f7370;
@@ -65,7 +65,7 @@
       --color-scale-pain4: #b0440f;
       --color-scale-pain4-tint: #f6eae5;
       --color-scale-energy: #8a6100;
-      --color-scale-energy-tint: #f2eee3;
+      --color-scale-energy-tint: #fcf3d2;
       --color-scale-sleep: #4a4fc4;
       --color-scale-sleep-tint: #ebecf9;
       --color-scale-units: #7f5539;

@@ -20,7 +20,14 @@
 /* The app draws its own focus border, and a phone shows no scrollbar track. */
 #preview-phone :is(input, textarea) {
   outline: none;
+  resize: none;
 }
 #preview-phone * {
   scrollbar-width: none;
+}
+
+/* The web stack hides a covered screen with display: none, which resets its scroll position. */
+#preview-phone [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
 }

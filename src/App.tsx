@@ -8,6 +8,7 @@ import { StatusBar } from 'expo-status-bar';
 import { HeroUINativeProvider, type HeroUINativeConfig } from 'heroui-native/provider';
 import type { ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
+import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -24,6 +25,12 @@ const FONTS = { Inter_400Regular, Inter_500Medium, Inter_600SemiBold, Inter_700B
 const HERO_UI_CONFIG: HeroUINativeConfig = {
   devInfo: { stylingPrinciples: false },
   textProps: { maxFontSizeMultiplier: 2 },
+  toast: {
+    // The margins keep a toast off the buttons of the header and the footer.
+    contentWrapper: (toasts) => (
+      <View className="pointer-events-box-none my-18 flex-1">{toasts}</View>
+    ),
+  },
 };
 
 export function App({ adapters }: { adapters: Adapters }): ReactNode {

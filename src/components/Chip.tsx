@@ -20,7 +20,7 @@ interface ChipProps {
 /** A selectable pill. */
 export function Chip(props: ChipProps): ReactNode {
   const { label, role, isSelected, onPress, icon, hue = 'accent', className } = props;
-  const backgroundColor = useColor(isSelected ? hue : 'surface-secondary');
+  const backgroundColor = useColor(isSelected ? hue : 'default');
   return (
     <Touchable
       role={role}

@@ -39,7 +39,8 @@ export function DialogProvider({ children }: { children: ReactNode }): ReactNode
 
   return (
     <DialogContext value={showDialog}>
-      <View className="flex-1" aria-hidden={dialog !== undefined}>
+      {/* Without collapsable, a change of aria-hidden would reparent the native screens. */}
+      <View className="flex-1" collapsable={false} aria-hidden={dialog !== undefined}>
         {children}
       </View>
       {dialog && (

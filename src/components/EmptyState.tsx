@@ -1,6 +1,7 @@
+import { cn } from 'heroui-native/utils';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Button } from './Button';
 import { Illustration, type IllustrationName } from './Illustration';
 import { Text } from './Text';
@@ -10,19 +11,30 @@ interface EmptyStateProps {
   title: string;
   message: string;
   action: { label: string; icon?: LucideIcon; onPress: () => void };
+  /** On a short screen, puts the illustration beside the text so that the action stays in view. */
+  isCompact?: boolean;
 }
 
-export function EmptyState({ illustration, title, message, action }: EmptyStateProps): ReactNode {
+const SHORT_SCREEN_HEIGHT = 720;
+
+export function EmptyState(props: EmptyStateProps): ReactNode {
+  const { illustration, title, message, action, isCompact } = props;
+  const isShortScreen = useWindowDimensions().height < SHORT_SCREEN_HEIGHT;
+  const isRow = isCompact && isShortScreen;
+  const columnIllustrationSize = isShortScreen ? 100 : 144;
+  const textAlignment = isRow ? 'text-left' : 'text-center';
   return (
-    <View className="grow items-center justify-center gap-4 px-4 py-3">
-      <Illustration name={illustration} />
-      <View className="max-w-80 gap-1">
-        <Text variant="heading" role="heading" className="text-center font-bold text-xl">
-          {title}
-        </Text>
-        <Text className="text-center text-muted">{message}</Text>
+    <View className="grow items-center justify-center gap-4 p-4">
+      <View className={cn('items-center gap-4', isRow && 'flex-row self-stretch')}>
+        <Illustration name={illustration} size={isRow ? 72 : columnIllustrationSize} />
+        <View className="max-w-80 shrink gap-1">
+          <Text variant="heading" role="heading" className={cn('font-bold text-xl', textAlignment)}>
+            {title}
+          </Text>
+          <Text className={cn('text-muted', textAlignment)}>{message}</Text>
+        </View>
       </View>
-      <Button {...action} className="px-7" />
+      <Button {...action} className={cn('px-7', isRow && 'self-stretch')} />
     </View>
   );
 }

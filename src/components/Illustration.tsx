@@ -47,11 +47,11 @@ const MOTIFS: Record<IllustrationName, ReactNode> = {
   ),
 };
 
-export function Illustration({ name }: { name: IllustrationName }): ReactNode {
+export function Illustration({ name, size }: { name: IllustrationName; size: number }): ReactNode {
   const { color, tint } = useHue('accent');
   return (
     <View aria-hidden>
-      <Svg width={144} height={144} viewBox="0 0 160 160">
+      <Svg width={size} height={size} viewBox="0 0 160 160">
         <Defs>
           <ClipPath id="circle">
             <Circle cx={80} cy={80} r={78} />

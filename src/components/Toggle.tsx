@@ -1,5 +1,7 @@
 import { Switch } from 'heroui-native/switch';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Touchable } from './Touchable';
 import { useColor } from '@/hooks/useColor';
 
 interface ToggleProps {
@@ -8,17 +10,25 @@ interface ToggleProps {
   onChange: (isOn: boolean) => void;
 }
 
-/** HeroUI's switch is 24 pt high, so the hit slop makes up the rest of a 44 pt target. */
+/** HeroUI's switch is only 24 pt high, so it is drawn inside a 44 pt control. */
 export function Toggle({ label, isOn, onChange }: ToggleProps): ReactNode {
+  const trackColors: [string, string] = [useColor('control-border'), useColor('accent')];
   return (
-    <Switch
+    <Touchable
+      role="switch"
       aria-label={label}
-      // HeroUI sets a value text, which ARIA does not allow on a switch.
-      aria-valuetext=""
-      isSelected={isOn}
-      onSelectedChange={onChange}
-      hitSlop={10}
-      animation={{ backgroundColor: { value: [useColor('control-border'), useColor('accent')] } }}
-    />
+      aria-checked={isOn}
+      onPress={() => onChange(!isOn)}
+      className="justify-center"
+    >
+      <View aria-hidden className="pointer-events-none">
+        <Switch
+          role="none"
+          tabIndex={-1}
+          isSelected={isOn}
+          animation={{ backgroundColor: { value: trackColors } }}
+        />
+      </View>
+    </Touchable>
   );
 }

@@ -15,6 +15,7 @@ export type ColorToken =
   | 'border'
   | 'control-border'
   | 'danger-foreground'
+  | 'default'
   | 'foreground'
   | 'hero-end'
   | 'hero-start'

@@ -7,10 +7,11 @@ import { AccessibilityInfo } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 
+/** Only a success sits at the bottom, as the others can occur while the keyboard is open. */
 const TOAST_STYLES = {
-  success: { icon: CircleCheck, color: 'success', durationMs: 2500 },
-  info: { icon: Info, color: 'accent', durationMs: 5000 },
-  error: { icon: CircleAlert, color: 'danger', durationMs: 7000 },
+  success: { icon: CircleCheck, color: 'success', placement: 'bottom', durationMs: 2500 },
+  info: { icon: Info, color: 'accent', placement: 'top', durationMs: 5000 },
+  error: { icon: CircleAlert, color: 'danger', placement: 'top', durationMs: 7000 },
 } as const;
 
 type ShowToast = (kind: keyof typeof TOAST_STYLES, message: string) => void;
@@ -20,12 +21,16 @@ export function useShowToast(): ShowToast {
   const { show, hide } = useToast().toast;
   return useCallback(
     (kind, message) => {
-      const { icon, color, durationMs } = TOAST_STYLES[kind];
+      const { icon, color, placement, durationMs } = TOAST_STYLES[kind];
       hide('all');
       show({
         duration: durationMs,
         component: (props) => (
-          <Toast {...props} className="flex-row items-center gap-3 border border-border">
+          <Toast
+            {...props}
+            placement={placement}
+            className="flex-row items-center gap-3 border border-border"
+          >
             <Icon icon={icon} color={color} size={22} />
             <Text className="flex-1 font-medium">{message}</Text>
           </Toast>

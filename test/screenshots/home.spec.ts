@@ -10,7 +10,7 @@ test('Home with a diary', async ({ preview, capture }) => {
   await capture('home', { pageCount: 4 });
   await preview.pressControl('Fire next alarm');
   await preview.press('Dismiss notification');
-  await capture('home-pending');
+  await capture('home-pending', { pageCount: 1 });
 });
 
 test('Home when alarms cannot ring', async ({ preview, capture }) => {

@@ -28,7 +28,7 @@ test('the short scales', async ({ preview, capture }) => {
   await preview.press('Skip');
   await preview.press('4, Good', 'radio');
   await preview.press('Increase hours slept');
-  await capture('session-sleep');
+  await capture('session-sleep', { pageCount: 1 });
   await preview.press('Next');
   await capture('session-units');
   await preview.press('Skip');
@@ -54,7 +54,7 @@ test('life satisfaction', async ({ preview, capture }) => {
   await preview.openSample();
   await preview.startSession('Life satisfaction');
   for (const answer of [6, 5, 6, 6]) await preview.press(new RegExp(`^${answer}, `), 'radio');
-  await capture('session-swl');
+  await capture('session-swl', { pageCount: 1 });
   await preview.press(/^4, /, 'radio');
   await preview.press(/^Your answers/);
   await capture('session-swl-result', { pageCount: 3 });

@@ -19,7 +19,7 @@ function scrollScreen(page: Page, pageCount: number) {
     const scroller = [...document.querySelectorAll('#preview-phone div')].findLast(
       (element) =>
         getComputedStyle(element).overflowY === 'auto' &&
-        element.checkVisibility() &&
+        element.checkVisibility({ visibilityProperty: true }) &&
         !element.closest('[aria-hidden=true]'),
     );
     const previousTop = scroller?.scrollTop;

@@ -62,7 +62,6 @@ function PressureRow({
           aria-label={label}
           keyboardType="number-pad"
           maxFontSizeMultiplier={1.3}
-          selectTextOnFocus
           value={draft[field]}
           isInvalid={error !== null}
           onChangeText={changeText}
@@ -73,6 +72,11 @@ function PressureRow({
       <FieldError message={error} />
     </View>
   );
+}
+
+/** Correcting one number must not move the cursor into another that is already filled in. */
+function focusIfEmpty(input: TextInput | null, text: string): void {
+  if (text === '') input?.focus();
 }
 
 export function BloodPressureInput({ draft, onChange }: InputProps<'bp'>): ReactNode {
@@ -87,13 +91,13 @@ export function BloodPressureInput({ draft, onChange }: InputProps<'bp'>): React
         <PressureRow
           {...rowProps}
           field="systolic"
-          onComplete={() => diastolicRef.current?.focus()}
+          onComplete={() => focusIfEmpty(diastolicRef.current, draft.diastolic)}
         />
         <PressureRow
           {...rowProps}
           field="diastolic"
           inputRef={diastolicRef}
-          onComplete={() => pulseRef.current?.focus()}
+          onComplete={() => focusIfEmpty(pulseRef.current, draft.pulse)}
         />
         <PressureRow {...rowProps} field="pulse" inputRef={pulseRef} />
       </Card>

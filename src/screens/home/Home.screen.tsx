@@ -41,11 +41,12 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactNode {
         <QueryView query={query}>
           {({ length: alarmCount }) =>
             alarmCount === 0 ? (
-              <Card className="grow">
+              <Card className="grow p-0">
                 <EmptyState
+                  isCompact
                   illustration="alarm"
                   title="No alarms yet"
-                  message="An alarm reminds you to note how you feel, at the times that suit you."
+                  message="Get a gentle reminder to note how you feel."
                   action={addAlarmAction}
                 />
               </Card>

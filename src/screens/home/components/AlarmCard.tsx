@@ -40,7 +40,7 @@ export function AlarmCard({ alarm, status }: AlarmWithStatus): ReactNode {
         <ScaleTags scaleTypes={alarm.scaleTypes} />
         <AlarmStatusLine status={status} />
       </Touchable>
-      <View className="absolute top-2 right-1 p-3">
+      <View className="absolute top-2 right-4">
         <Toggle label={`${title} alarm`} isOn={alarm.enabled} onChange={setEnabled.run} />
       </View>
     </Card>

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { useShowDialog } from '@/components/DialogProvider';
 import { findFutureTimeError } from '@/domain/measurements/measurement';
@@ -33,6 +33,7 @@ export function useSession({ navigation, route }: StackScreenProps<'Session'>): 
   const showDialog = useShowDialog();
   const showToast = useShowToast();
   const [store] = useState(() => createSessionStore(scaleTypes, alarmName));
+  const [isSaved, setIsSaved] = useState(false);
   const state = useStore(store);
   const { pages, pageIndex, takenTime } = state;
   const page = pages[pageIndex];
@@ -48,13 +49,13 @@ export function useSession({ navigation, route }: StackScreenProps<'Session'>): 
       await measurements.saveSession({ answers, prompt, takenTime });
       if (prompt !== null) void scheduler.syncNotifications();
       if (answers.length > 0) showToast('success', `${formatEntryCount(answers.length)} saved`);
-      leaveUnguarded(() => navigation.popTo('Tabs', { screen: 'Home' }));
+      setIsSaved(true);
     },
     'Your answers couldn’t be saved. They are still here, so please try again.',
     { isOnce: true },
   );
 
-  const leaveUnguarded = useLeaveGuard(pagesWithInput.length > 0, async () => {
+  useLeaveGuard(pagesWithInput.length > 0 && !isSaved, async () => {
     const unfinishedPages = pagesWithInput.filter((other) => parsePage(other) === null);
     const canSave = unfinishedPages.length < pagesWithInput.length;
     const choice = await showDialog({
@@ -72,6 +73,10 @@ export function useSession({ navigation, route }: StackScreenProps<'Session'>): 
     if (choice === 'save') finish.run();
     return choice === 'discard';
   });
+
+  useEffect(() => {
+    if (isSaved) navigation.popTo('Tabs', { screen: 'Home' });
+  }, [isSaved, navigation]);
 
   function advance(): void {
     if (isLastPage) finish.run();

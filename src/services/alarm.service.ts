@@ -14,6 +14,7 @@ import {
   type AlarmSettings,
 } from '@/domain/alarms/alarm';
 import { findAlarmError } from '@/domain/alarms/alarmValidation';
+import { getNextUpdatedAt } from '@/domain/updatedAt';
 import { ValidationError } from '@/domain/validationError';
 import type { Database } from '@/platform/database';
 
@@ -67,11 +68,13 @@ export function createAlarmService(
   async function writeEdit(
     database: Database,
     settings: AlarmSettings,
-    { id, createdAt }: Pick<Alarm, 'id' | 'createdAt'>,
+    stored: Alarm | null,
   ): Promise<Alarm> {
+    const nowEpochMs = clock.getNowEpochMs();
+    const { id, createdAt } = stored ?? { id: device.createId(), createdAt: nowEpochMs };
     if (settings.enabled) await assertCanEnable(database, id);
-    const updatedAt = clock.getNowEpochMs();
-    const state = { ...EMPTY_SCHEDULER_STATE, promptsRecordedUntil: updatedAt };
+    const updatedAt = stored === null ? nowEpochMs : getNextUpdatedAt(stored, nowEpochMs);
+    const state = { ...EMPTY_SCHEDULER_STATE, promptsRecordedUntil: nowEpochMs };
     const alarm = { ...settings, ...state, id, createdAt, updatedAt };
     await upsertAlarms(database, [alarm]);
     return alarm;
@@ -84,11 +87,8 @@ export function createAlarmService(
       commitChange(async (database) => {
         const settings = { ...input, name: input.name?.trim() || null };
         assertValid(settings);
-        const identity =
-          alarmId === null
-            ? { id: device.createId(), createdAt: clock.getNowEpochMs() }
-            : await selectExistingAlarm(database, alarmId);
-        return writeEdit(database, settings, identity);
+        const stored = alarmId === null ? null : await selectExistingAlarm(database, alarmId);
+        return writeEdit(database, settings, stored);
       }),
     setAlarmEnabled: (id, enabled) =>
       commitChange(async (database) => {

@@ -19,6 +19,7 @@ import {
 } from '@/domain/measurements/measurement';
 import type { Answer, Prompt } from '@/domain/measurements/session';
 import type { ScaleType } from '@/domain/scales/scaleType';
+import { getNextUpdatedAt } from '@/domain/updatedAt';
 import { ValidationError } from '@/domain/validationError';
 
 interface CompletedSession {
@@ -99,9 +100,7 @@ export function createMeasurementService(context: ServiceContext): MeasurementSe
 
     async updateMeasurement(stored, edits) {
       const nowEpochMs = clock.getNowEpochMs();
-      // updatedAt must increase even if the clock was set back, as a restore keeps the later one.
-      const updatedAt = Math.max(nowEpochMs, stored.updatedAt + 1);
-      const measurement = { ...stored, ...edits, updatedAt };
+      const measurement = { ...stored, ...edits, updatedAt: getNextUpdatedAt(stored, nowEpochMs) };
       assertNoError(findMeasurementError(measurement));
       if (edits.takenAt !== stored.takenAt) {
         assertNoError(findFutureTimeError(edits.takenAt, nowEpochMs));

@@ -67,5 +67,7 @@ export const MIGRATIONS = [
   CREATE INDEX measurements_by_time ON measurements (taken_at);
   CREATE INDEX measurements_by_scale ON measurements (scale_type, taken_at);
   CREATE INDEX measurements_by_alarm ON measurements (alarm_id);
+  CREATE INDEX measurements_by_unit_label ON measurements (scale_type, unit_label, taken_at)
+    WHERE scale_type = 'units';
   `,
 ];

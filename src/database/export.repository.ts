@@ -3,19 +3,16 @@ import { SCALE_TYPES, type ScaleType } from '@/domain/scales/scaleType';
 import type { DayRange } from '@/domain/time/localTime';
 import type { Database } from '@/platform/database';
 
-/** Counts each scale separately: with GROUP BY, SQLite scans every row to apply a day range. */
 export async function selectEntryCounts(
   database: Database,
   dayRange?: DayRange,
 ): Promise<Record<ScaleType, number>> {
-  const conditions = SCALE_TYPES.map((scaleType) => buildFilterCondition({ scaleType, dayRange }));
-  const columns = conditions.map(
-    ({ sql }, index) => `(SELECT count(*) FROM measurements WHERE ${sql}) AS ${SCALE_TYPES[index]}`,
+  const { sql, parameters } = buildFilterCondition({ dayRange });
+  const rows = await database.selectRows<{ scale_type: ScaleType; entry_count: number }>(
+    `SELECT scale_type, count(*) AS entry_count FROM measurements WHERE ${sql} GROUP BY scale_type`,
+    parameters,
   );
-  const [row] = await database.selectRows<Record<ScaleType, number>>(
-    `SELECT ${columns.join(', ')}`,
-    conditions.flatMap(({ parameters }) => parameters),
-  );
-  // A SELECT without FROM returns exactly one row.
-  return row as Record<ScaleType, number>;
+  const counts = Object.fromEntries(SCALE_TYPES.map((scaleType) => [scaleType, 0]));
+  for (const row of rows) counts[row.scale_type] = row.entry_count;
+  return counts as Record<ScaleType, number>;
 }

@@ -99,6 +99,14 @@ test('a range disables the files that have no entry in it', async () => {
   expect(screen.getByText('1 CSV file, 5 Jan to 11 Jan')).toBeOnTheScreen();
 });
 
+test('Send is disabled until the counts of a new range arrive', async () => {
+  const phone = await openExport();
+  jest.spyOn(phone.database, 'selectRows').mockReturnValue(new Promise(() => undefined));
+  await press('7 days', 'radio');
+  expect(screen.getByRole('button', { name: 'Send by email' })).toBeDisabled();
+  expect(screen.getByText('2 CSV files, all dates')).toBeOnTheScreen();
+});
+
 test('a wider range adds no file to an explicit selection', async () => {
   const phone = await openExport();
   await press('7 days', 'radio');

@@ -16,12 +16,14 @@ export function ExportScreen(): ReactNode {
   const { query, request } = form;
   const exportRun = useExportRun(request);
   const hasForm = query.isSuccess && !query.data.isDiaryEmpty;
+  // The selection depends on the counts, so it is not final until those of the new range arrive.
+  const isReady = request.scaleTypes.length > 0 && !query.isPlaceholderData;
 
   return (
     <TabLayout title="Export">
       <TabScrollView>
         <QueryView query={query}>
-          {({ entryCounts, isDiaryEmpty }) =>
+          {({ dayRange, entryCounts, isDiaryEmpty }) =>
             isDiaryEmpty ? (
               <NoMeasurements
                 illustration="mail"
@@ -30,7 +32,11 @@ export function ExportScreen(): ReactNode {
               />
             ) : (
               <>
-                <SummaryCard request={request} entryCounts={entryCounts} />
+                <SummaryCard
+                  scaleTypes={request.scaleTypes}
+                  dayRange={dayRange}
+                  entryCounts={entryCounts}
+                />
                 <DateRangeCard choice={form.rangeChoice} onChange={form.setRangeChoice} />
                 <FilesCard
                   entryCounts={entryCounts}
@@ -46,9 +52,7 @@ export function ExportScreen(): ReactNode {
         </QueryView>
         <BackupCard />
       </TabScrollView>
-      {(hasForm || exportRun.isRunning) && (
-        <ExportActions {...exportRun} isDisabled={request.scaleTypes.length === 0} />
-      )}
+      {(hasForm || exportRun.isRunning) && <ExportActions {...exportRun} isDisabled={!isReady} />}
     </TabLayout>
   );
 }

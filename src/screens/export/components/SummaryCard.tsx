@@ -4,20 +4,20 @@ import { Text } from '@/components/Text';
 import { findDayRangeError, formatDayRange } from '@/domain/export/exportRange';
 import type { ScaleType } from '@/domain/scales/scaleType';
 import { formatCount, formatEntryCount } from '@/domain/text/count';
-import type { EpochDay } from '@/domain/time/localTime';
+import type { DayRange, EpochDay } from '@/domain/time/localTime';
 import { formatInstant } from '@/domain/time/timeFormat';
 import { useLocalTime } from '@/hooks/useLocalTime';
 import { useSettings } from '@/hooks/useServices';
 import { HeroBackground } from '@/screens/home/components/HeroBackground';
-import type { ExportRequest } from '@/services/exportFiles';
 
 interface SummaryCardProps {
-  request: ExportRequest;
+  scaleTypes: ScaleType[];
+  dayRange?: DayRange;
   entryCounts: Record<ScaleType, number>;
 }
 
 function describeRequest(
-  { request: { scaleTypes, dayRange }, entryCounts }: SummaryCardProps,
+  { scaleTypes, dayRange, entryCounts }: SummaryCardProps,
   today: EpochDay,
 ): [title: string, detail: string] {
   if (findDayRangeError(dayRange) !== null) return ['No entries', 'Check the dates below'];
@@ -35,19 +35,21 @@ export function SummaryCard(props: SummaryCardProps): ReactNode {
   const { lastExportAt } = useSettings();
   const [title, detail] = describeRequest(props, localTime.today);
   return (
-    <View className="overflow-hidden rounded-3xl bg-hero-start">
-      <HeroBackground />
-      <View accessible className="p-5 pr-9">
-        <Text variant="largeTitle" className="text-on-hero tabular-nums">
-          {title}
-        </Text>
-        <Text className="font-medium text-on-hero">{detail}</Text>
-        <Text variant="caption" className="pt-3 text-on-hero-muted">
-          {lastExportAt === null
-            ? 'No export prepared yet'
-            : `Last prepared: ${formatInstant(lastExportAt, localTime)}`}
-        </Text>
+    <View className="gap-2">
+      <View className="overflow-hidden rounded-3xl bg-hero-start">
+        <HeroBackground />
+        <View accessible className="p-5 pr-9 pb-6">
+          <Text variant="largeTitle" className="text-on-hero tabular-nums">
+            {title}
+          </Text>
+          <Text className="font-medium text-on-hero">{detail}</Text>
+        </View>
       </View>
+      <Text variant="caption" className="px-5">
+        {lastExportAt === null
+          ? 'No export prepared yet'
+          : `Last prepared: ${formatInstant(lastExportAt, localTime)}`}
+      </Text>
     </View>
   );
 }

@@ -2,14 +2,22 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 import { resolveDayRange, type RangeChoice } from '@/domain/export/exportRange';
 import { SCALE_TYPES, type ScaleType } from '@/domain/scales/scaleType';
+import type { DayRange } from '@/domain/time/localTime';
 import { useDiaryQuery } from '@/hooks/useDiaryQuery';
 import { useLocalTime } from '@/hooks/useLocalTime';
 import { useServices, useSettings } from '@/hooks/useServices';
 import { toggleItem } from '@/lib/toggleItem';
 import type { ExportRequest } from '@/services/exportFiles';
 
+interface DiaryCounts {
+  /** The range that was counted, which lags behind the chosen one while a query runs. */
+  dayRange?: DayRange;
+  entryCounts: Record<ScaleType, number>;
+  isDiaryEmpty: boolean;
+}
+
 interface ExportForm {
-  query: UseQueryResult<{ entryCounts: Record<ScaleType, number>; isDiaryEmpty: boolean }>;
+  query: UseQueryResult<DiaryCounts>;
   request: ExportRequest;
   rangeChoice: RangeChoice;
   /** The scales that have an entry in the range. */
@@ -28,6 +36,7 @@ export function useExportForm(): ExportForm {
   const dayRange = resolveDayRange(rangeChoice, useLocalTime().today);
 
   const query = useDiaryQuery(['measurements', 'exportCounts', dayRange], async () => ({
+    dayRange,
     entryCounts: await exporter.countEntries(dayRange),
     isDiaryEmpty: (await measurements.listFrequentScaleTypes()).length === 0,
   }));

@@ -1,4 +1,5 @@
 import { insertDiary } from '../../dev/sample/insertDiary';
+import type { Diary } from '../../dev/sample/sampleDiary';
 import { selectAlarms } from '@/database/alarm.repository';
 import { selectMeasurementPage } from '@/database/measurement.repository';
 import { EMPTY_SCHEDULER_STATE } from '@/domain/alarms/alarm';
@@ -12,7 +13,7 @@ const BACKUP_EPOCH_MS = Date.parse('2027-01-10T20:15:00+01:00');
 
 const ignoreProgress = () => undefined;
 
-export function buildBackupText({ alarms = [], measurements = [] }) {
+export function buildBackupText({ alarms = [], measurements = [] }: Partial<Diary>) {
   return formatBackup(
     BACKUP_EPOCH_MS,
     alarms.map(formatAlarmRecord),
@@ -21,7 +22,10 @@ export function buildBackupText({ alarms = [], measurements = [] }) {
 }
 
 /** The backup service on a fake phone that holds `alarms` and `measurements`. */
-export async function createBackupHarness({ alarms = [], measurements = [] } = {}, options = {}) {
+export async function createBackupHarness(
+  { alarms = [], measurements = [] }: Partial<Diary> = {},
+  options = {},
+) {
   const adapters = await createFakeAdapters(options);
   const { documentPicker, notifier } = adapters;
   notifier.permission = 'granted';
@@ -30,9 +34,9 @@ export async function createBackupHarness({ alarms = [], measurements = [] } = {
   const backups = createBackupService(context, scheduler);
   await insertDiary(context.connection, { alarms, measurements });
 
-  function previewText(text, onProgress = ignoreProgress) {
+  function previewText(text: string) {
     documentPicker.offerFile(text);
-    return backups.previewRestore(onProgress);
+    return backups.previewRestore(ignoreProgress);
   }
 
   return {
@@ -45,15 +49,15 @@ export async function createBackupHarness({ alarms = [], measurements = [] } = {
     /** Returns the text of the new file. */
     async createBackupText(onProgress = ignoreProgress) {
       await backups.createBackup(onProgress);
-      return [...documentPicker.textByName.values()].at(-1);
+      return [...documentPicker.textByName.values()].at(-1) ?? '';
     },
 
-    /** Waits for the sync that follows, and returns the preview. */
-    async restoreText(text, enabledById = new Map()) {
+    /** Waits for the sync that follows. */
+    async restoreText(text: string, enabledById = new Map()) {
       const preview = await previewText(text);
+      if (preview === null) throw new Error('previewRestore resolved to null for an offered file');
       await backups.restoreBackup(preview.backup, enabledById, ignoreProgress);
       await scheduler.syncNotifications();
-      return preview;
     },
 
     /** Oldest first, with the scheduler's fields cleared. */

@@ -39,7 +39,7 @@ function describeInvalidJson(text: string): string {
   const entryCount = text.match(/"takenAt"\s*:/g)?.length ?? 0;
   const position =
     entryCount === 0 ? 'before its entries' : `at entry ${formatInteger(entryCount)}`;
-  return `This backup is incomplete: it stops ${position}. Try copying it to this phone again.`;
+  return `This backup is incomplete or damaged: it stops ${position}. Try copying it to this phone again.`;
 }
 
 function parseJson(text: string): unknown {

@@ -1,6 +1,6 @@
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import { useEffect, type ComponentProps, type ReactNode } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 import { BackupProgressView } from './components/BackupProgressView';
 import { RestoreAlarms } from './components/RestoreAlarms';
 import { RestoreSummary } from './components/RestoreSummary';
@@ -8,6 +8,7 @@ import { useRestore } from './hooks/useRestore';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
+import { Illustration } from '@/components/Illustration';
 import { MAX_BACKUP_MEGABYTES } from '@/domain/backup/parseBackup';
 import { StackLayout } from '@/layouts/Stack.layout';
 import type { RestorePreview } from '@/services/restore.service';
@@ -39,7 +40,7 @@ function describeFileState(
   return {
     illustration: 'diary',
     title: 'Bring your diary back',
-    message: `Choose a Tidemark backup of up to ${MAX_BACKUP_MEGABYTES} MB. You will see what it adds before anything changes, and nothing is deleted.`,
+    message: `Choose a Tidemark backup of up to ${MAX_BACKUP_MEGABYTES}\u00A0MB. You will see what it adds before anything changes, and nothing is deleted.`,
   };
 }
 
@@ -54,9 +55,14 @@ export function RestoreScreen(): ReactNode {
   if (progress !== null) {
     return (
       <StackLayout title={TITLE}>
-        <Card>
-          <BackupProgressView progress={progress} />
-        </Card>
+        <View className="grow justify-center gap-6">
+          <View className="items-center">
+            <Illustration name="diary" size={120} />
+          </View>
+          <Card>
+            <BackupProgressView progress={progress} />
+          </Card>
+        </View>
       </StackLayout>
     );
   }

@@ -140,3 +140,8 @@
     }
   }
 }
+
+/* HeroUI's toast layer uses this class, which neither Tailwind nor Uniwind defines. */
+@utility pointer-events-box-none {
+  pointer-events: box-none;
+}

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useId, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, ClipPath, Defs, G, Path, Rect } from 'react-native-svg';
 import { useColor, useHue } from '@/hooks/useColor';
@@ -48,16 +48,17 @@ const MOTIFS: Record<IllustrationName, ReactNode> = {
 };
 
 export function Illustration({ name, size }: { name: IllustrationName; size: number }): ReactNode {
+  const clipId = useId();
   const { color, tint } = useHue('accent');
   return (
     <View aria-hidden>
       <Svg width={size} height={size} viewBox="0 0 160 160">
         <Defs>
-          <ClipPath id="circle">
+          <ClipPath id={clipId}>
             <Circle cx={80} cy={80} r={78} />
           </ClipPath>
         </Defs>
-        <G clipPath="url(#circle)">
+        <G clipPath={`url(#${clipId})`}>
           <Rect width={160} height={160} fill={tint} />
           <Circle cx={124} cy={42} r={9} fill={color} opacity={0.25} />
           <Path d="M0 104q20-12 40 0t40 0 40 0 40 0v56H0z" fill={color} opacity={0.2} />

@@ -70,6 +70,7 @@
 }
 
 .preview-backdrop {
+  overflow: auto;
   position: absolute;
   inset: 0;
   z-index: 20;

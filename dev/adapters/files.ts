@@ -34,7 +34,7 @@ export const previewShareSheet: ShareSheet = {
 };
 
 /** The files in the one directory that the preview offers. The control panel lists them. */
-export const savedChunksByName = new Map<string, string[]>();
+export const savedTextByName = new Map<string, string>();
 
 function pickFile(): Promise<PickedFile | null> {
   return new Promise((resolve) => {
@@ -43,7 +43,7 @@ function pickFile(): Promise<PickedFile | null> {
     input.oncancel = () => resolve(null);
     input.onchange = () => {
       const file = input.files?.[0];
-      resolve(file ? { name: file.name, byteCount: file.size, readText: () => file.text() } : null);
+      resolve(file ? { byteCount: file.size, readText: () => file.text() } : null);
     };
     input.click();
   });
@@ -53,11 +53,9 @@ export const previewDocumentPicker: DocumentPicker = {
   pickFile,
   pickDirectory: async () => ({
     async createFile(name) {
-      const chunks: string[] = [];
-      savedChunksByName.set(name, chunks);
       return {
-        appendText: async (text) => void chunks.push(text),
-        delete: async () => void savedChunksByName.delete(name),
+        writeText: async (text) => void savedTextByName.set(name, text),
+        delete: async () => void savedTextByName.delete(name),
       };
     },
   }),

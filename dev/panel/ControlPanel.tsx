@@ -3,7 +3,7 @@ import { toLocalDateTime } from '@/domain/time/localTime';
 import { toLocalMs } from '@/domain/time/timeZone';
 import type { ReactNode } from 'react';
 import { previewClock } from '../adapters/clock';
-import { savedChunksByName } from '../adapters/files';
+import { savedTextByName } from '../adapters/files';
 import { previewNotifier } from '../adapters/notifier';
 import { FAULT_LABELS, usePreviewStore } from '../previewStore';
 import { requestCommand } from '../sample/diaryCommands';
@@ -27,9 +27,7 @@ function showSavedFiles(): void {
   void showSystemDialog({
     title: 'Saved files',
     body: 'Backups made since this page loaded.',
-    downloads: [...savedChunksByName].map(([name, chunks]) =>
-      createDownloadLink(name, chunks.join('')),
-    ),
+    downloads: [...savedTextByName].map(([name, text]) => createDownloadLink(name, text)),
     buttonLabels: ['Done'],
   });
 }

@@ -1,6 +1,6 @@
 export interface WritableDocument {
   /** Writes UTF-8. */
-  appendText(text: string): Promise<void>;
+  writeText(text: string): Promise<void>;
   delete(): Promise<void>;
 }
 
@@ -10,8 +10,6 @@ export interface PickedDirectory {
 }
 
 export interface PickedFile {
-  /** On Android this can be an opaque document id, so it is not for display. */
-  name: string;
   byteCount: number;
   readText(): Promise<string>;
 }

@@ -53,7 +53,7 @@ async function serializeDiary(
 async function writeNewFile(directory: PickedDirectory, name: string, text: string): Promise<void> {
   const file = await directory.createFile(name);
   try {
-    await file.appendText(text);
+    await file.writeText(text);
   } catch (error) {
     await file.delete();
     throw error;

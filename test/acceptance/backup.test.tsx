@@ -40,7 +40,7 @@ describe('Back up', () => {
     expect(screen.queryByText(/Backup saved|couldn’t/)).toBeNull();
   });
 
-  test.each(['pickDirectory', 'createFile', 'appendText'])(
+  test.each(['pickDirectory', 'createFile', 'writeText'])(
     'leaves no file and no date if %s fails',
     async (failingCall) => {
       expect((await createBackup({ failingCall })).size).toBe(0);

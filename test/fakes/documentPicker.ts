@@ -5,7 +5,7 @@ import type {
   WritableDocument,
 } from '@/platform/documentPicker';
 
-type DocumentCall = 'pickDirectory' | 'createFile' | 'appendText' | 'pickFile' | 'readText';
+type DocumentCall = 'pickDirectory' | 'createFile' | 'writeText' | 'pickFile' | 'readText';
 
 export class FakeDocumentPicker implements DocumentPicker {
   /** The files in the directory that `pickDirectory` returns. */
@@ -13,13 +13,12 @@ export class FakeDocumentPicker implements DocumentPicker {
   /** What `pickFile` returns. */
   nextFile: PickedFile | null = null;
   isDirectoryCancelled = false;
-  /** The call that rejects. A failing `appendText` writes half of its text first. */
+  /** The call that rejects. A failing `writeText` writes half of its text first. */
   failingCall: DocumentCall | null = null;
 
   /** Makes `pickFile` return a file that holds `text`. */
   offerFile(text: string): void {
     this.nextFile = {
-      name: 'picked.json',
       byteCount: new TextEncoder().encode(text).length,
       readText: async () => {
         this.throwIfFailing('readText');
@@ -45,10 +44,10 @@ export class FakeDocumentPicker implements DocumentPicker {
     if (textByName.has(name)) throw new Error(`A file with name "${name}" already exists`);
     textByName.set(name, '');
     return {
-      appendText: async (text) => {
-        const length = this.failingCall === 'appendText' ? text.length / 2 : text.length;
-        textByName.set(name, textByName.get(name) + text.slice(0, length));
-        this.throwIfFailing('appendText');
+      writeText: async (text) => {
+        const length = this.failingCall === 'writeText' ? text.length / 2 : text.length;
+        textByName.set(name, text.slice(0, length));
+        this.throwIfFailing('writeText');
       },
       delete: async () => void textByName.delete(name),
     };

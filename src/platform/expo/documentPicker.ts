@@ -12,9 +12,9 @@ function createDocument(directory: Directory, name: string): WritableDocument {
   // Unlike File.create, Directory.createFile accepts an Android content URI.
   const file = directory.createFile(name, 'application/json');
   return {
-    // An empty file is written without `append`: an Android provider need not support that mode,
+    // The file is written at once, without `append`: an Android provider need not support that mode,
     // and on iOS it reports a full disk with an Objective-C exception instead of an error.
-    appendText: async (text) => file.write(text, { append: file.size > 0 }),
+    writeText: async (text) => file.write(text),
     delete: async () => file.delete(),
   };
 }
@@ -33,6 +33,6 @@ export const expoDocumentPicker: DocumentPicker = {
   async pickFile() {
     // Any type is offered, as a renamed or mailed backup may no longer be application/json.
     const { result: file } = await File.pickFileAsync({ mimeTypes: ['*/*'] });
-    return file && { name: file.name, byteCount: file.size, readText: () => file.text() };
+    return file && { byteCount: file.size, readText: () => file.text() };
   },
 };

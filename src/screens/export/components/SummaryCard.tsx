@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { HeroBackground } from '@/components/HeroBackground';
 import { Text } from '@/components/Text';
 import { findDayRangeError, formatDayRange } from '@/domain/export/exportRange';
 import type { ScaleType } from '@/domain/scales/scaleType';
@@ -8,7 +9,6 @@ import type { DayRange, EpochDay } from '@/domain/time/localTime';
 import { formatInstant } from '@/domain/time/timeFormat';
 import { useLocalTime } from '@/hooks/useLocalTime';
 import { useSettings } from '@/hooks/useServices';
-import { HeroBackground } from '@/screens/home/components/HeroBackground';
 
 interface SummaryCardProps {
   scaleTypes: ScaleType[];

@@ -1,0 +1,80 @@
+import { getChartType } from './chartType';
+import { formatAmount, getScoreBands, summarizeAverage } from './formatValue';
+import { getSeriesTitle, isUnlabelledUnits } from './series';
+import type { Trend } from './trend';
+import type { ValueSummary } from '@/domain/scales/scaleDefinition';
+import { summarizeValue } from '@/domain/scales/scales';
+import { formatEntryCount } from '@/domain/text/count';
+import { toCalendarDate, type DayRange, type EpochDay } from '@/domain/time/localTime';
+import { formatDate, formatDay, formatMonth } from '@/domain/time/timeFormat';
+
+/** Returns "5 Jan – 11 Jan", "13 Dec 2026 – 11 Jan 2027" or, for one day, "Mon 4 Jan". */
+export function formatDayRange({ firstDay, lastDay }: DayRange, today: EpochDay): string {
+  if (firstDay === lastDay) return formatDay(firstDay, today);
+  const isSameYear = toCalendarDate(firstDay).year === toCalendarDate(lastDay).year;
+  return `${formatDate(firstDay, lastDay)} – ${formatDate(lastDay, isSameYear ? today : undefined)}`;
+}
+
+export function formatMonthAndYear(epochDay: EpochDay, length: 'short' | 'long'): string {
+  const { year, month } = toCalendarDate(epochDay);
+  return `${formatMonth(month, length)} ${year}`;
+}
+
+export interface Headline extends ValueSummary {
+  label: string;
+}
+
+/** The average or, for unlabelled units, the latest entry. Null for a period without entries. */
+export function getHeadline({ series, statistics, entries }: Trend): Headline | null {
+  const [latestEntry] = entries;
+  if (latestEntry) return { label: 'Latest', ...summarizeValue(latestEntry.value) };
+  if (statistics === null) return null;
+  const summary = summarizeAverage(series.scaleType, statistics.average);
+  if (statistics.entryCount > 1) return { label: 'Average', ...summary };
+  const value = statistics.average.primary;
+  const isUnits = series.scaleType === 'units';
+  return {
+    label: 'One entry',
+    ...(isUnits ? summarizeValue({ scaleType: 'units', value, unitLabel: null }) : summary),
+  };
+}
+
+/** The text alternative to a chart against time. Its card states the average and the change. */
+export function describeExtremes({ series, statistics, timeline }: Trend, today: EpochDay): string {
+  const subject = `Chart of ${getSeriesTitle(series)}, ${formatDayRange(timeline, today)}`;
+  if (statistics === null) return `${subject}: no entries`;
+  const summary = `${subject}: ${formatEntryCount(statistics.entryCount)}`;
+  // The statistics of units are those of daily totals, which mean nothing without a label.
+  if (isUnlabelledUnits(series)) return `${summary}, shown singly`;
+  const min = formatAmount(series.scaleType, statistics.min);
+  const max = formatAmount(series.scaleType, statistics.max);
+  return min === max ? `${summary}, at ${min}` : `${summary}, from ${min} to ${max}`;
+}
+
+function describeMarks({ series, timeline, statistics, entries }: Trend): string {
+  if (isUnlabelledUnits(series)) {
+    return entries.length === statistics?.entryCount
+      ? 'Each point is one entry.'
+      : `Each point is one of the latest ${entries.length} entries.`;
+  }
+  const isDaily = timeline.bucketDayCount === 1;
+  const weekCount = timeline.bucketDayCount / 7;
+  const weeks = weekCount === 1 ? 'a week' : `${weekCount} weeks`;
+  const span = isDaily ? 'a day' : weeks;
+  if (series.scaleType === 'units') {
+    const total = isDaily ? 'the total for' : 'the average daily total over';
+    return `Each bar is ${total} ${span}. Days without entries are left out.`;
+  }
+  return `Each ${getChartType(series) === 'bars' ? 'bar' : 'point'} is the average of ${span}.`;
+}
+
+/** Explains how to read the chart on the detail screen. */
+export function describeChart(trend: Trend): string {
+  const { scaleType } = trend.series;
+  if (scaleType === 'pain4') return 'Entries at each level of pain.';
+  if (scaleType === 'bristol') {
+    return 'Entries of each type. Types 1 and 2 are hard, 3 to 5 typical, and 6 and 7 loose.';
+  }
+  const caveat = getScoreBands(scaleType) ? ' The bands describe a score, not a diagnosis.' : '';
+  return `${describeMarks(trend)} Touch the chart for a value.${caveat}`;
+}

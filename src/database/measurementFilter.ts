@@ -39,7 +39,11 @@ export function buildFilterCondition(filter: MeasurementFilter): SqlCondition {
     );
   }
   if (noteQuery) {
-    conditions.push({ sql: 'instr(search_text, ?) > 0', parameters: [toSearchText(noteQuery)] });
+    conditions.push({
+      // The first term matches the WHERE clause of the partial index measurements_with_note.
+      sql: "search_text != '' AND instr(search_text, ?) > 0",
+      parameters: [toSearchText(noteQuery)],
+    });
   }
   return joinConditions(conditions);
 }

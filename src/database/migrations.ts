@@ -65,9 +65,15 @@ export const MIGRATIONS = [
   ) STRICT;
 
   CREATE INDEX measurements_by_time ON measurements (taken_at);
-  CREATE INDEX measurements_by_scale ON measurements (scale_type, taken_at);
   CREATE INDEX measurements_by_alarm ON measurements (alarm_id);
-  CREATE INDEX measurements_by_unit_label ON measurements (scale_type, unit_label, taken_at)
-    WHERE scale_type = 'units';
+
+  -- These cover the counts, trends and note search, which would otherwise read the whole table.
+  CREATE INDEX measurements_by_scale ON measurements (scale_type);
+  CREATE INDEX measurements_by_scale_and_time ON measurements (scale_type, taken_at, sequence,
+    utc_offset_minutes, value, score, systolic, diastolic, sleep_hours);
+  CREATE INDEX measurements_by_unit_label ON measurements (scale_type, unit_label, taken_at,
+    sequence, utc_offset_minutes, value) WHERE scale_type = 'units';
+  CREATE INDEX measurements_with_note ON measurements (taken_at, sequence, search_text)
+    WHERE search_text != '';
   `,
 ];

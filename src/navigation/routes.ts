@@ -6,6 +6,7 @@ import type { Measurement } from '@/domain/measurements/measurement';
 import type { Prompt } from '@/domain/measurements/session';
 import type { ScaleType } from '@/domain/scales/scaleType';
 import type { EpochDay } from '@/domain/time/localTime';
+import type { Period } from '@/domain/trends/period';
 
 export type TabRoutes = {
   Home: undefined;
@@ -20,7 +21,7 @@ export type StackRoutes = {
   MeasureNow: undefined;
   Session: { scaleTypes: ScaleType[]; prompt: Prompt | null };
   EntryDetail: { measurement: Measurement };
-  TrendDetail: { scaleType: ScaleType; unitLabel?: string | null };
+  TrendDetail: { scaleType: ScaleType; unitLabel: string | null; period: Period };
   Restore: undefined;
   Help: undefined;
 };

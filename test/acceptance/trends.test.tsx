@@ -3,7 +3,6 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import { LineChart } from 'react-native-gifted-charts';
 import { generateSampleDiary } from '../../dev/sample/sampleDiary';
 import { DAY_MS, HOUR_MS } from '@/domain/time/duration';
-import { useOverviewPeriodStore } from '@/screens/trends/overviewPeriod.store';
 import { buildMeasurement } from '@test/fakes/records';
 import { launchApp, press, startSession, typeText } from '@test/support/app';
 
@@ -47,8 +46,6 @@ async function openDetail(name: string) {
 function getCard(name: string) {
   return screen.getByRole('button', { name });
 }
-
-beforeEach(() => useOverviewPeriodStore.setState(useOverviewPeriodStore.getInitialState()));
 
 test('the first entry replaces the empty state with a card', async () => {
   await openTrends([]);

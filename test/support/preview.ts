@@ -1,4 +1,6 @@
-import { expect, test as baseTest, type Page } from '@playwright/test';
+import { expect, test as baseTest, type Locator, type Page } from '@playwright/test';
+
+type Role = Parameters<Page['getByRole']>[0];
 
 const START_TIME = '2027-01-11T09:41:00+01:00';
 const LOAD_TIMEOUT_MS = 150_000;
@@ -29,7 +31,7 @@ export class Preview {
   }
 
   /** A string matches the whole accessible name. */
-  getByRole(role, name?: string | RegExp) {
+  getByRole(role: Role, name?: string | RegExp) {
     return this.page.locator('#preview-phone').getByRole(role, { name, exact: true });
   }
 
@@ -37,7 +39,7 @@ export class Preview {
     return this.page.getByText(text, { exact: true }).filter({ visible: true });
   }
 
-  press(name: string | RegExp, role = 'button') {
+  press(name: string | RegExp, role: Role = 'button') {
     return this.getByRole(role, name).first().click();
   }
 
@@ -51,7 +53,7 @@ export class Preview {
     await this.press('Done');
   }
 
-  async useControlPanel(action) {
+  async useControlPanel(action: (panel: Locator) => Promise<unknown>) {
     const panel = this.page.locator('.preview-panel');
     await panel.evaluate((element) => element.setAttribute('open', ''));
     await action(panel);

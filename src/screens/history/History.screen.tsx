@@ -11,6 +11,11 @@ import { useFrequentScaleTypes } from '@/hooks/useFrequentScaleTypes';
 import { TabLayout, TabScrollView } from '@/layouts/Tab.layout';
 import type { TabScreenProps } from '@/navigation/routes';
 
+/** FlashList renders a row again only if its item or this function changes. */
+function renderRow({ item }: { item: HistoryItem }): ReactNode {
+  return <HistoryRow item={item} />;
+}
+
 export function HistoryScreen({ navigation, route }: TabScreenProps<'History'>): ReactNode {
   const { params = {} } = route;
   const { scaleType, epochDay } = params;
@@ -65,7 +70,7 @@ export function HistoryScreen({ navigation, route }: TabScreenProps<'History'>):
         <FlashList
           ref={listRef}
           data={query.data}
-          renderItem={({ item }) => <HistoryRow item={item} />}
+          renderItem={renderRow}
           keyExtractor={(item) => item.key}
           getItemType={(item) => item.type}
           onEndReached={loadNextPage}

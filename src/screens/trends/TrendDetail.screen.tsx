@@ -8,7 +8,6 @@ import { PeriodPager } from './components/PeriodPager';
 import { StatisticsGrid } from './components/StatisticsGrid';
 import { TimeOfDayCard } from './components/TimeOfDayCard';
 import { UnlabelledEntries } from './components/UnlabelledEntries';
-import { useOverviewPeriodStore } from './overviewPeriod.store';
 import { EmptyState } from '@/components/EmptyState';
 import { IconBadge } from '@/components/Icon';
 import { QueryView } from '@/components/QueryView';
@@ -65,13 +64,13 @@ export function TrendDetailScreen({
   navigation,
   route,
 }: StackScreenProps<'TrendDetail'>): ReactNode {
-  const { scaleType, unitLabel = null } = route.params;
+  const { scaleType, unitLabel } = route.params;
   const seriesKey = { scaleType, unitLabel };
   const { trends } = useServices();
   const { today } = useLocalTime();
-  const [selection, setSelection] = useState<{ period: Period; endDay?: EpochDay }>(() => ({
-    period: useOverviewPeriodStore.getState().period,
-  }));
+  const [selection, setSelection] = useState<{ period: Period; endDay?: EpochDay }>({
+    period: route.params.period,
+  });
   const query = useDiaryQuery(
     ['measurements', 'trend', getSeriesId(seriesKey), selection, today],
     () => trends.findTrendDetail(seriesKey, { ...selection, today }),

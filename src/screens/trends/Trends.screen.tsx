@@ -1,23 +1,32 @@
 import { FlashList } from '@shopify/flash-list';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { HighlightsCard } from './components/HighlightsCard';
 import { PeriodControl } from './components/PeriodControl';
 import { TrendCard } from './components/TrendCard';
-import { useOverviewPeriodStore } from './overviewPeriod.store';
 import { NoMeasurements } from '@/components/NoMeasurements';
 import { QueryView } from '@/components/QueryView';
 import { getChartType } from '@/domain/trends/chartType';
+import type { OverviewPeriod } from '@/domain/trends/period';
 import { getSeriesId } from '@/domain/trends/series';
+import type { Trend } from '@/domain/trends/trend';
 import { useDiaryQuery } from '@/hooks/useDiaryQuery';
 import { useLocalTime } from '@/hooks/useLocalTime';
 import { useServices } from '@/hooks/useServices';
 import { TabLayout, TabScrollView } from '@/layouts/Tab.layout';
 
+function renderCard({ item }: { item: Trend }): ReactNode {
+  return (
+    <View className="pt-3">
+      <TrendCard trend={item} />
+    </View>
+  );
+}
+
 export function TrendsScreen(): ReactNode {
   const { trends } = useServices();
   const { today } = useLocalTime();
-  const { period } = useOverviewPeriodStore();
+  const [period, setPeriod] = useState<OverviewPeriod>('month');
   const query = useDiaryQuery(['measurements', 'trends', period, today], () =>
     trends.listTrends(period, today),
   );
@@ -26,11 +35,7 @@ export function TrendsScreen(): ReactNode {
       title="Trends"
       headerContent={
         query.data?.length !== 0 && (
-          <PeriodControl
-            periods={['week', 'month']}
-            value={period}
-            onChange={(value) => useOverviewPeriodStore.setState({ period: value })}
-          />
+          <PeriodControl periods={['week', 'month']} value={period} onChange={setPeriod} />
         )
       }
     >
@@ -38,11 +43,7 @@ export function TrendsScreen(): ReactNode {
         <FlashList
           data={query.data}
           ListHeaderComponent={<HighlightsCard period={period} trends={query.data} />}
-          renderItem={({ item }) => (
-            <View className="pt-3">
-              <TrendCard trend={item} />
-            </View>
-          )}
+          renderItem={renderCard}
           keyExtractor={({ series }) => getSeriesId(series)}
           getItemType={({ series }) => getChartType(series)}
           maintainVisibleContentPosition={{ disabled: true }}

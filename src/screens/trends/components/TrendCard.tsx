@@ -32,7 +32,9 @@ export function TrendCard({ trend }: { trend: Trend }): ReactNode {
     <Card className="p-0">
       <Touchable
         accessibilityHint="Opens the details"
-        onPress={() => navigation.navigate('TrendDetail', { scaleType, unitLabel })}
+        onPress={() =>
+          navigation.navigate('TrendDetail', { scaleType, unitLabel, period: trend.period })
+        }
         className="gap-2 p-4"
       >
         <CardHeader

@@ -65,8 +65,8 @@ test('the period before ends on the day before the period starts', async () => {
 
 test('units are totalled by day, separately for each label', async () => {
   const trends = await listTrends([
-    buildEntry(buildUnits(2, 'Coffee')),
-    buildEntry(buildUnits(1, 'Coffee')),
+    buildEntry(buildUnits(2, 'Coffee'), 1),
+    buildEntry(buildUnits(1, 'Coffee'), 1),
     buildEntry(buildUnits(5, 'Coffee'), 3),
     buildEntry(buildUnits(20, 'Cigarettes')),
   ]);
@@ -214,7 +214,7 @@ test('"all" puts every entry in the bucket of its own local date, in a bounded n
   await fc.assert(property, { seed: 1, numRuns: 60 });
 });
 
-test('no query scans the table, and those for units seek by label', async () => {
+test('each query seeks in the index of its series', async () => {
   const { service, database } = await createService(
     [buildPain(1), buildUnits(1, 'Tea'), buildUnits(1, 'tea'), buildUnits(1, null)].map((value) =>
       buildEntry(value),
@@ -236,4 +236,17 @@ test('no query scans the table, and those for units seek by label', async () => 
       expect(detail).toMatch(new RegExp(`^SEARCH .*${indexName}`));
     }
   }
+});
+
+test('the unfinished total of today does not lower the statistics of units', async () => {
+  const trend = await findDetail([
+    buildEntry(buildUnits(4, 'Coffee'), 1),
+    buildEntry(buildUnits(1, 'Coffee')),
+  ]);
+
+  expect(trend.statistics).toMatchObject({
+    entryCount: 2,
+    min: { primary: 4 },
+    average: { primary: 4 },
+  });
 });

@@ -23,7 +23,7 @@ import {
   type Series,
   type SeriesKey,
 } from '@/domain/trends/series';
-import type { Trend, TrendDetail } from '@/domain/trends/trend';
+import type { Bucket, Trend, TrendDetail } from '@/domain/trends/trend';
 import type { Database } from '@/platform/database';
 
 interface PeriodRequest {
@@ -40,6 +40,23 @@ export interface TrendService {
   findTrendDetail(key: SeriesKey, request: PeriodRequest): Promise<TrendDetail | null>;
 }
 
+/** Today's total is still growing, so it would pull down the average and the lowest day. */
+async function excludeToday(
+  database: Database,
+  series: Series,
+  total: Bucket,
+  today: EpochDay,
+): Promise<Bucket> {
+  if (total.lastDay < today) return total;
+  const timeline = {
+    firstDay: total.firstDay,
+    lastDay: today - 1,
+    bucketDayCount: countDays(total),
+  };
+  const [past] = await selectBuckets(database, series, timeline);
+  return past === undefined ? total : { ...total, min: past.min, average: past.average };
+}
+
 async function readTrend(
   database: Database,
   series: Series,
@@ -53,12 +70,16 @@ async function readTrend(
     lastDay: timeline.lastDay,
     bucketDayCount: countDays(timeline),
   });
+  const current = totals.find(({ firstDay }) => firstDay === timeline.firstDay) ?? null;
   const hasBuckets = chartType === 'line' || chartType === 'bars';
   return {
     series,
     period,
     timeline,
-    statistics: totals.find(({ firstDay }) => firstDay === timeline.firstDay) ?? null,
+    statistics:
+      current && series.scaleType === 'units'
+        ? await excludeToday(database, series, current, request.today)
+        : current,
     previousStatistics: totals.find(({ firstDay }) => firstDay < timeline.firstDay) ?? null,
     buckets: hasBuckets ? await selectBuckets(database, series, timeline) : [],
     valueCounts:

@@ -20,6 +20,7 @@ const MIN_HIGHLIGHT_ENTRY_COUNT = 3;
 const NON_POINT_SCALES: ScaleType[] = ['sleep', 'units', 'bp', 'bristol'];
 
 const DIRECTION_WORDS: Partial<Record<ScaleType, [down: string, up: string]>> = {
+  bristol: ['firmer on average', 'looser on average'],
   sleep: ['shorter', 'longer'],
   units: ['fewer a day', 'more a day'],
 };
@@ -66,7 +67,8 @@ export function describeChange(trend: Trend): Change | null {
 
 /** Returns the change as a fraction of the scale's range, or 0 if it cannot be ranked. */
 function getRelativeChange({ series, statistics, previousStatistics }: Trend): number {
-  if (series.scaleType === 'units' || statistics === null || previousStatistics === null) return 0;
+  if (statistics === null || previousStatistics === null) return 0;
+  if (series.scaleType === 'units' || series.scaleType === 'bristol') return 0;
   const entryCount = Math.min(statistics.entryCount, previousStatistics.entryCount);
   if (entryCount < MIN_HIGHLIGHT_ENTRY_COUNT) return 0;
   const { min, max } = SCALE_AXES[series.scaleType];

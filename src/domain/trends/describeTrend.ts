@@ -1,7 +1,7 @@
 import { getChartType } from './chartType';
 import { formatAmount, getScoreBands, summarizeAverage } from './formatValue';
 import { getSeriesTitle, isUnlabelledUnits } from './series';
-import type { Trend } from './trend';
+import type { Trend, ValueCount } from './trend';
 import type { ValueSummary } from '@/domain/scales/scaleDefinition';
 import { summarizeValue } from '@/domain/scales/scales';
 import { formatEntryCount } from '@/domain/text/count';
@@ -24,13 +24,23 @@ export interface Headline extends ValueSummary {
   label: string;
 }
 
+function describeCommonTypes(valueCounts: ValueCount[]): string {
+  const maxCount = Math.max(...valueCounts.map(({ entryCount }) => entryCount));
+  const types = valueCounts.filter(({ entryCount }) => entryCount === maxCount);
+  return `Most often ${types.map(({ value }) => value).join(', ')}`;
+}
+
 /** The average or, for unlabelled units, the latest entry. Null for a period without entries. */
-export function getHeadline({ series, statistics, entries }: Trend): Headline | null {
+export function getHeadline({ series, statistics, entries, valueCounts }: Trend): Headline | null {
   const [latestEntry] = entries;
   if (latestEntry) return { label: 'Latest', ...summarizeValue(latestEntry.value) };
   if (statistics === null) return null;
   const summary = summarizeAverage(series.scaleType, statistics.average);
-  if (statistics.entryCount > 1) return { label: 'Average', ...summary };
+  if (statistics.entryCount > 1) {
+    const meaning =
+      series.scaleType === 'bristol' ? describeCommonTypes(valueCounts) : summary.meaning;
+    return { label: 'Average', ...summary, meaning };
+  }
   const value = statistics.average.primary;
   const isUnits = series.scaleType === 'units';
   return {

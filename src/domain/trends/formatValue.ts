@@ -1,7 +1,7 @@
 import type { TrendValue } from './trend';
 import { findBand, type Bands } from '@/domain/scales/band';
 import { QUESTIONNAIRES } from '@/domain/scales/questionnaires';
-import { BRISTOL_BANDS, ENERGY_BANDS, NRS11_BANDS, PAIN4_LABELS } from '@/domain/scales/ratings';
+import { ENERGY_BANDS, NRS11_BANDS, PAIN4_LABELS } from '@/domain/scales/ratings';
 import type { ValueSummary } from '@/domain/scales/scaleDefinition';
 import type { ScaleType } from '@/domain/scales/scaleType';
 import { SCALES } from '@/domain/scales/scales';
@@ -41,8 +41,6 @@ function describeMeaning(scaleType: ScaleType, { primary, secondary }: TrendValu
       return findBand(NRS11_BANDS, toRating(primary)).label;
     case 'energy':
       return findBand(ENERGY_BANDS, toRating(primary)).label;
-    case 'bristol':
-      return findBand(BRISTOL_BANDS, toRating(primary)).label;
     case 'pain4':
       return PAIN4_LABELS[toRating(primary)] ?? '';
     case 'sleep':
@@ -51,17 +49,25 @@ function describeMeaning(scaleType: ScaleType, { primary, secondary }: TrendValu
     case 'zungDep':
     case 'zungAnx':
       return findBand(QUESTIONNAIRES[scaleType].bands, roundAmount(scaleType, primary)).label;
+    // Hard and loose stools can average to a typical one, so a band would mislead.
+    case 'bristol':
     case 'bp':
     case 'units':
       return '';
   }
 }
 
-const SUFFIXES: Partial<Record<ScaleType, string>> = { bp: 'mmHg', sleep: '', units: 'a day' };
+const SUFFIXES: Partial<Record<ScaleType, string>> = {
+  bp: 'mmHg',
+  bristol: '',
+  sleep: '',
+  units: 'a day',
+};
 
 export function summarizeAverage(scaleType: ScaleType, average: TrendValue): ValueSummary {
+  const amount = formatAmount(scaleType, average);
   return {
-    amount: formatAmount(scaleType, average),
+    amount: scaleType === 'bristol' ? `Type ${amount}` : amount,
     suffix: SUFFIXES[scaleType] ?? `/ ${SCALES[scaleType].range.max}`,
     meaning: describeMeaning(scaleType, average),
   };

@@ -33,5 +33,17 @@ test.each([
 ])('the values %j get the levels %j', (values, expected) => {
   const days = values.map((primary, firstDay) => ({ firstDay, average: { primary } }) as Bucket);
 
-  expect([...createHeatMap(days).days.values()].map(({ level }) => level)).toEqual(expected);
+  expect([...createHeatMap('units', days).days.values()].map(({ level }) => level)).toEqual(
+    expected,
+  );
+});
+
+test.each([
+  [[1, 2.5], { min: 1, max: 6 }],
+  [[9, 10], { min: 5, max: 10 }],
+  [[0, 8], { min: 0, max: 8 }],
+])('the shades of the pain values %j span %j', (values, expected) => {
+  const days = values.map((primary, firstDay) => ({ firstDay, average: { primary } }) as Bucket);
+
+  expect(createHeatMap('nrs11', days)).toMatchObject(expected);
 });

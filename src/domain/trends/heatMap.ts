@@ -1,5 +1,8 @@
 import { getMonthRange, listDays } from './period';
 import type { Bucket } from './trend';
+import type { NumberRange } from '@/domain/scales/range';
+import type { ScaleType } from '@/domain/scales/scaleType';
+import { SCALES } from '@/domain/scales/scales';
 import { getWeekday, type DayRange, type EpochDay } from '@/domain/time/localTime';
 
 export const HEAT_LEVEL_COUNT = 4;
@@ -15,11 +18,22 @@ export interface HeatMap {
   max: number;
 }
 
-/** Levels divide the range of `days`, since most people use a small part of a scale's range. */
-export function createHeatMap(days: Bucket[]): HeatMap {
+/**
+ * Returns the range of `values`, since most people use a small part of a scale. On a rating or a
+ * questionnaire it is widened to half the scale, so that a mild day never has the strongest shade.
+ */
+function getShadedRange(scaleType: ScaleType, values: number[]): NumberRange {
+  const used = { min: Math.min(...values), max: Math.max(...values) };
+  if (scaleType === 'bp' || scaleType === 'sleep' || scaleType === 'units') return used;
+  const { range } = SCALES[scaleType];
+  const minSpan = (range.max - range.min) / 2;
+  const max = Math.min(range.max, Math.max(used.max, used.min + minSpan));
+  return { min: Math.min(used.min, max - minSpan), max };
+}
+
+export function createHeatMap(scaleType: ScaleType, days: Bucket[]): HeatMap {
   const values = days.map(({ average }) => average.primary);
-  const min = Math.min(...values);
-  const max = Math.max(...values);
+  const { min, max } = getShadedRange(scaleType, values);
   const getLevel = (value: number): number => {
     const fraction = max === min ? 0.5 : (value - min) / (max - min);
     return Math.min(HEAT_LEVEL_COUNT - 1, Math.floor(fraction * HEAT_LEVEL_COUNT));

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useState, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { HighlightsCard } from './components/HighlightsCard';
 import { PeriodControl } from './components/PeriodControl';
@@ -15,7 +15,7 @@ import { useLocalTime } from '@/hooks/useLocalTime';
 import { useServices } from '@/hooks/useServices';
 import { TabLayout, TabScrollView } from '@/layouts/Tab.layout';
 
-function renderCard({ item }: { item: Trend }): ReactNode {
+function renderCard({ item }: { item: Trend }): ReactElement {
   return (
     <View className="pt-3">
       <TrendCard trend={item} />

@@ -51,7 +51,10 @@ function Legend({ scaleType, heatMap }: { scaleType: ScaleType; heatMap: HeatMap
 export function CalendarCard({ trend }: { trend: TrendDetail }): ReactNode {
   const { series, period, timeline, days } = trend;
   const [selectedMonth, setSelectedMonth] = useState<DayRange | null>(null);
-  const gridProps = { scaleType: series.scaleType, heatMap: createHeatMap(days) };
+  const gridProps = {
+    scaleType: series.scaleType,
+    heatMap: createHeatMap(trend.series.scaleType, days),
+  };
   const { firstDay, lastDay } = getHeatMapRange(period, timeline);
   const dayRange = isLongPeriod(period) ? selectedMonth : timeline;
   return (

@@ -34,6 +34,7 @@ export function CategoryChart(props: CategoryChartProps): ReactNode {
   return (
     <View
       accessible={!isCompact}
+      collapsable={false}
       role="img"
       aria-label={categories.map(({ description }) => description).join('. ')}
       className="gap-1.5 pt-4"
@@ -52,11 +53,19 @@ export function CategoryChart(props: CategoryChartProps): ReactNode {
       <View aria-hidden className="flex-row" style={{ paddingLeft: left }}>
         {categories.map(({ label, caption }) => (
           <View key={label} className="flex-1 items-center">
-            <ChartLabel adjustsFontSizeToFit className="text-[11px] xs:text-xs">
+            <ChartLabel
+              adjustsFontSizeToFit
+              maxFontSizeMultiplier={1}
+              className="text-[11px] xs:text-xs"
+            >
               {label}
             </ChartLabel>
             {caption !== undefined && (
-              <ChartLabel adjustsFontSizeToFit className="font-normal text-[11px] xs:text-xs">
+              <ChartLabel
+                adjustsFontSizeToFit
+                maxFontSizeMultiplier={1}
+                className="font-normal text-[11px] xs:text-xs"
+              >
                 {caption}
               </ChartLabel>
             )}

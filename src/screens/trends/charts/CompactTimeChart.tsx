@@ -34,7 +34,12 @@ export function CompactTimeChart({ trend }: { trend: Trend }): ReactNode {
     text: formatShortAmount(scaleType, primary),
   }));
   return (
-    <View role="img" aria-label={describeExtremes(trend, localTime.today)} className="pt-3">
+    <View
+      collapsable={false}
+      role="img"
+      aria-label={describeExtremes(trend, localTime.today)}
+      className="pt-3"
+    >
       <MeasuredView height={PLOT_INSET + height + TIME_LABELS_HEIGHT}>
         {(width) => {
           const layout = { width, height, axis, isCompact: true };

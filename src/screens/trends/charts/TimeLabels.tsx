@@ -6,12 +6,12 @@ import { listTimeTicks } from '@/domain/trends/timeAxis';
 
 export const TIME_LABELS_HEIGHT = 24;
 
-const LABEL_WIDTH = 48;
+const LABEL_WIDTH = 54;
 const MIN_TICK_DISTANCE = 54;
 const MIN_WEEKDAY_WIDTH = 30;
 
 /** How far a label's box may reach into the padding of its card. */
-const MAX_OVERHANG = 14;
+const MAX_OVERHANG = 16;
 
 export function TimeLabels({ range, width }: { range: DayRange; width: number }): ReactNode {
   const ticks = listTimeTicks(range, Math.floor(width / MIN_TICK_DISTANCE));

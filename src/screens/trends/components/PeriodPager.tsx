@@ -8,6 +8,7 @@ import type { EpochDay } from '@/domain/time/localTime';
 import { formatDayRange } from '@/domain/trends/describeTrend';
 import { countDays, getCurrentEndDay } from '@/domain/trends/period';
 import type { Trend } from '@/domain/trends/trend';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useLocalTime } from '@/hooks/useLocalTime';
 
 interface PeriodPagerProps {
@@ -20,6 +21,8 @@ export function PeriodPager({ trend, onEndDayChange }: PeriodPagerProps): ReactN
   const { today } = useLocalTime();
   const currentEndDay = getCurrentEndDay(series, today);
   const isAll = period === 'all';
+  const rangeText = formatDayRange(isAll ? series : timeline, today);
+  useAnnouncement(rangeText, { skipsFirst: true });
   return (
     <View className="min-h-11 flex-row items-center gap-2">
       {!isAll && (
@@ -31,8 +34,8 @@ export function PeriodPager({ trend, onEndDayChange }: PeriodPagerProps): ReactN
           onPress={() => onEndDayChange(timeline.firstDay - 1)}
         />
       )}
-      <Text variant="label" aria-live="polite" className="flex-1 text-center text-sm xs:text-base">
-        {formatDayRange(isAll ? series : timeline, today)}
+      <Text variant="label" className="flex-1 text-center text-sm xs:text-base">
+        {rangeText}
       </Text>
       {!isAll && (
         <IconButton

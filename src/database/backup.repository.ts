@@ -1,5 +1,3 @@
-import { fromMeasurementRow, type MeasurementRow } from './measurementRow';
-import type { Measurement } from '@/domain/measurements/measurement';
 import type { Database } from '@/platform/database';
 
 export async function countAllMeasurements(database: Database): Promise<number> {
@@ -7,17 +5,6 @@ export async function countAllMeasurements(database: Database): Promise<number> 
     'SELECT count(*) AS row_count FROM measurements',
   );
   return row?.row_count ?? 0;
-}
-
-export async function selectMeasurementsById(
-  database: Database,
-  ids: string[],
-): Promise<Measurement[]> {
-  const rows = await database.selectRows<MeasurementRow>(
-    'SELECT * FROM measurements WHERE id IN (SELECT value FROM json_each(?))',
-    [JSON.stringify(ids)],
-  );
-  return rows.map(fromMeasurementRow);
 }
 
 /**

@@ -28,6 +28,17 @@ export function deleteMeasurementRow(database: Database, id: string): Promise<vo
   return database.executeStatement('DELETE FROM measurements WHERE id = ?', [id]);
 }
 
+export async function selectMeasurementsById(
+  database: Database,
+  ids: string[],
+): Promise<Measurement[]> {
+  const rows = await database.selectRows<MeasurementRow>(
+    'SELECT * FROM measurements WHERE id IN (SELECT value FROM json_each(?))',
+    [JSON.stringify(ids)],
+  );
+  return rows.map(fromMeasurementRow);
+}
+
 export async function selectMeasurementPage(
   database: Database,
   { filter, order, cursor, rowCount }: PageRequest,

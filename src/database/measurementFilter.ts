@@ -24,7 +24,9 @@ export function buildFilterCondition(filter: MeasurementFilter): SqlCondition {
   const { scaleType, dayRange, noteQuery } = filter;
   const conditions: SqlCondition[] = [];
   if (scaleType !== undefined) {
-    conditions.push({ sql: 'scale_type = ?', parameters: [scaleType] });
+    // In a search, the unary plus makes SQLite use measurements_with_note instead of a scale index.
+    const column = noteQuery ? '+scale_type' : 'scale_type';
+    conditions.push({ sql: `${column} = ?`, parameters: [scaleType] });
   }
   if (dayRange !== undefined) {
     const firstMs = dayRange.firstDay * DAY_MS;

@@ -73,7 +73,7 @@ export const MIGRATIONS = [
     utc_offset_minutes, value, score, systolic, diastolic, sleep_hours);
   CREATE INDEX measurements_by_unit_label ON measurements (scale_type, unit_label, taken_at,
     sequence, utc_offset_minutes, value) WHERE scale_type = 'units';
-  CREATE INDEX measurements_with_note ON measurements (taken_at, sequence, search_text)
+  CREATE INDEX measurements_with_note ON measurements (taken_at, sequence, scale_type, search_text)
     WHERE search_text != '';
   `,
 ];

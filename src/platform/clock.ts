@@ -11,3 +11,7 @@ export interface Clock {
   getTimeZone(): string;
   getCalendarPreferences(): CalendarPreferences;
 }
+
+export function readTime(clock: Clock): { nowEpochMs: number; timeZone: string } {
+  return { nowEpochMs: clock.getNowEpochMs(), timeZone: clock.getTimeZone() };
+}

@@ -39,7 +39,7 @@ test('a rename reaches the scheduled notification', async () => {
 
   await phone.saveAlarm({ ...DAILY, name: null }, id);
 
-  expect([...phone.notifier.requests.values()]).toMatchObject([{ title: 'Unnamed alarm' }]);
+  expect([...phone.notifier.requests.values()]).toMatchObject([{ title: 'Tidemark' }]);
 });
 
 test('an alarm that would never ring is refused and not stored', async () => {

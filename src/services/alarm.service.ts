@@ -8,6 +8,7 @@ import {
   upsertAlarms,
 } from '@/database/alarm.repository';
 import {
+  ALARM_LIMIT_MESSAGE,
   EMPTY_SCHEDULER_STATE,
   MAX_ENABLED_ALARM_COUNT,
   type Alarm,
@@ -16,6 +17,7 @@ import {
 import { findAlarmError } from '@/domain/alarms/alarmValidation';
 import { getNextUpdatedAt } from '@/domain/updatedAt';
 import { ValidationError } from '@/domain/validationError';
+import { readTime } from '@/platform/clock';
 import type { Database } from '@/platform/database';
 
 /** A write resolves after its commit and does not wait for the sync that it starts. */
@@ -39,9 +41,7 @@ async function assertCanEnable(database: Database, alarmId: string): Promise<voi
   const alarms = await selectAlarms(database);
   const otherCount = alarms.filter(({ id, enabled }) => enabled && id !== alarmId).length;
   if (otherCount >= MAX_ENABLED_ALARM_COUNT) {
-    throw new ValidationError(
-      `Up to ${MAX_ENABLED_ALARM_COUNT} alarms can be on at once. Turn another alarm off first.`,
-    );
+    throw new ValidationError(`${ALARM_LIMIT_MESSAGE}. Turn another alarm off first.`);
   }
 }
 
@@ -50,8 +50,7 @@ export function createAlarmService(
   scheduler: SchedulerService,
 ): AlarmService {
   function assertValid(settings: AlarmSettings): void {
-    const time = { nowEpochMs: clock.getNowEpochMs(), timeZone: clock.getTimeZone() };
-    const message = findAlarmError(settings, time);
+    const message = findAlarmError(settings, readTime(clock));
     if (message !== null) throw new ValidationError(message);
   }
 

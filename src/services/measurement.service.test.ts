@@ -75,3 +75,15 @@ test('an edit increases updatedAt after the clock was set back', async () => {
 
   expect((await listMeasurements())[0].updatedAt).toBeGreaterThan(stored.updatedAt);
 });
+
+test.each([
+  ['edited', (service, stored) => service.updateMeasurement(stored, { ...stored, note: 'Edited' })],
+  ['deleted', (service, stored) => service.deleteMeasurement(stored.id)],
+])('refuses an edit to a copy of a measurement that was since %s', async (_name, change) => {
+  const { service, listMeasurements } = await createFixture();
+  await service.saveSession(SESSION);
+  const [stored] = await listMeasurements();
+  await change(service, stored);
+
+  await expect(service.updateMeasurement(stored, stored)).rejects.toThrow('has changed');
+});

@@ -5,6 +5,7 @@ import {
   selectFrequentScaleTypes,
   selectFrequentUnitLabels,
   selectMeasurementPage,
+  selectMeasurementsById,
   upsertMeasurements,
 } from '@/database/measurement.repository';
 import {
@@ -105,7 +106,16 @@ export function createMeasurementService(context: ServiceContext): MeasurementSe
       if (edits.takenAt !== stored.takenAt) {
         assertNoError(findFutureTimeError(edits.takenAt, nowEpochMs));
       }
-      await connection.runTransaction((database) => upsertMeasurements(database, [measurement]));
+      await connection.runTransaction(async (database) => {
+        // `stored` may come from a list that was still reloading after an earlier write.
+        const [current] = await selectMeasurementsById(database, [stored.id]);
+        if (current?.updatedAt !== stored.updatedAt) {
+          throw new ValidationError(
+            'This entry has changed since you opened it. Go back and open it again.',
+          );
+        }
+        await upsertMeasurements(database, [{ ...measurement, alarmId: current.alarmId }]);
+      });
       dataChanges.emit('measurements');
     },
 

@@ -1,4 +1,4 @@
-import { getAlarmTitle, type Alarm } from '@/domain/alarms/alarm';
+import type { Alarm } from '@/domain/alarms/alarm';
 import type { PlannedRequest } from '@/domain/alarms/notificationPlan';
 import { createSessionPath } from '@/domain/alarms/sessionPath';
 import type { DeepLinks } from '@/platform/deepLinks';
@@ -19,7 +19,7 @@ export function createPayload(
 ): NotificationPayload {
   return {
     requestId,
-    title: getAlarmTitle(alarm),
+    title: alarm.name ?? 'Tidemark',
     body: isLastScheduled
       ? 'Time to measure. Open Tidemark to keep this alarm ringing.'
       : 'Time to measure. Tap to answer.',

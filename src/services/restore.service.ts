@@ -2,8 +2,8 @@ import { forEachBatch, reportProgress, type ProgressListener } from './backupPro
 import type { SchedulerService } from './scheduler.service';
 import type { ServiceContext } from './serviceContext';
 import { selectAlarms, upsertAlarms } from '@/database/alarm.repository';
-import { countAllMeasurements, selectMeasurementsById } from '@/database/backup.repository';
-import { upsertMeasurements } from '@/database/measurement.repository';
+import { countAllMeasurements } from '@/database/backup.repository';
+import { selectMeasurementsById, upsertMeasurements } from '@/database/measurement.repository';
 import { EMPTY_SCHEDULER_STATE, type Alarm } from '@/domain/alarms/alarm';
 import type { TimeOptions } from '@/domain/alarms/recurrence';
 import type { Backup, BackupAlarm } from '@/domain/backup/backup';
@@ -20,6 +20,7 @@ import {
   parseBackupDocument,
 } from '@/domain/backup/parseBackup';
 import type { Measurement } from '@/domain/measurements/measurement';
+import { readTime } from '@/platform/clock';
 import type { Database } from '@/platform/database';
 import type { PickedFile } from '@/platform/documentPicker';
 
@@ -82,15 +83,11 @@ export function createRestoreService(
   { adapters: { clock, documentPicker }, connection, dataChanges, settings }: ServiceContext,
   scheduler: SchedulerService,
 ): RestoreService {
-  function readTime(): TimeOptions {
-    return { nowEpochMs: clock.getNowEpochMs(), timeZone: clock.getTimeZone() };
-  }
-
   return {
     async previewRestore(onProgress) {
       const file = await documentPicker.pickFile();
       if (file === null) return null;
-      const time = readTime();
+      const time = readTime(clock);
       const backup = await readBackup(file, time, onProgress);
       const storedAlarms = await connection.runQuery(selectAlarms);
       const alarms = mergeAlarms(storedAlarms, backup.alarms, { time, enabledById: new Map() });
@@ -108,7 +105,7 @@ export function createRestoreService(
     async restoreBackup(backup, enabledById, onProgress) {
       // The merge is computed again, as the diary may have changed since the preview.
       const { alarms, wasEmpty } = await connection.runTransaction(async (database) => {
-        const time = readTime();
+        const time = readTime(clock);
         const storedCount = await countAllMeasurements(database);
         const storedAlarms = await selectAlarms(database);
         const changes = mergeAlarms(storedAlarms, backup.alarms, { time, enabledById });

@@ -33,9 +33,20 @@ const DEFAULT_SETTINGS: Settings = {
   measureNowScaleTypes: [],
 };
 
+/** Unreadable settings fall back to the defaults, as they must not keep the diary from opening. */
+function readStoredSettings(settingsStore: SettingsStore): Partial<Settings> {
+  try {
+    return JSON.parse(settingsStore.getString(STORAGE_KEY) ?? '{}') as Partial<Settings>;
+  } catch {
+    return {};
+  }
+}
+
 export function createSettingsService(settingsStore: SettingsStore): SettingsService {
-  const stored = JSON.parse(settingsStore.getString(STORAGE_KEY) ?? '{}') as Partial<Settings>;
-  const store = createStore<Settings>(() => ({ ...DEFAULT_SETTINGS, ...stored }));
+  const store = createStore<Settings>(() => ({
+    ...DEFAULT_SETTINGS,
+    ...readStoredSettings(settingsStore),
+  }));
   const writeErrors = createEmitter();
   return {
     store,

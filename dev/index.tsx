@@ -1,5 +1,6 @@
 import './preview.css';
 import './libraryFixes.css';
+import './polyfills';
 import { App } from '@/App';
 import { registerRootComponent } from 'expo';
 import { Suspense, use, type ReactNode } from 'react';

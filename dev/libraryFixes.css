@@ -31,3 +31,11 @@
   display: flex !important;
   visibility: hidden;
 }
+
+/* After an entering animation, Reanimated's web cleanup positions the dialog off the screen. */
+div:has(> div > .dialog__content) {
+  position: relative !important;
+  inset: auto !important;
+  width: auto !important;
+  height: auto !important;
+}

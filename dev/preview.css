@@ -88,7 +88,7 @@
   background: light-dark(#ffffff, #2b3638);
 }
 .preview-dialog p {
-  max-height: 30vh;
+  max-height: 25vh;
   overflow: auto;
   white-space: pre-wrap;
 }

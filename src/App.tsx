@@ -26,6 +26,8 @@ const HERO_UI_CONFIG: HeroUINativeConfig = {
   devInfo: { stylingPrinciples: false },
   textProps: { maxFontSizeMultiplier: 2 },
   toast: {
+    // On iOS the overlay would take VoiceOver's focus each time that a toast appears.
+    disableFullWindowOverlay: true,
     // The margins keep a toast off the buttons of the header and the footer.
     contentWrapper: (toasts) => (
       <View className="pointer-events-box-none my-18 flex-1">{toasts}</View>

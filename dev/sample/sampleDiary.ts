@@ -1,7 +1,7 @@
 import type { Alarm } from '@/domain/alarms/alarm';
 import { listOccurrences } from '@/domain/alarms/recurrence';
 import { createTakenTime, type Measurement } from '@/domain/measurements/measurement';
-import { createPage } from '@/domain/measurements/session';
+import { getPrefill } from '@/domain/measurements/session';
 import { SCALE_TYPES, type ScaleType } from '@/domain/scales/scaleType';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/time/duration';
 import { getEpochDay, toIsoDate } from '@/domain/time/localTime';
@@ -83,7 +83,7 @@ export function generateSampleDiary({ nowEpochMs, timeZone }: TimeOptions): Diar
     return buildMeasurement({
       ...createTakenTime(takenAt, timeZone),
       value: generateValue(scaleType, { wellness, random, unitLabel: alarm?.name ?? 'Wine' }),
-      note: note ?? createPage(scaleType, alarm?.name ?? null).note,
+      note: note ?? getPrefill(alarm?.name ?? null).note,
       alarmId: alarm?.id ?? null,
       trigger: alarm ? 'alarm' : 'manual',
       promptedAt: alarm ? epochMs : null,

@@ -8,11 +8,11 @@ import { Touchable } from './Touchable';
 import { useColor } from '@/hooks/useColor';
 
 const VARIANTS = {
-  primary: { base: 'primary', color: 'accent-foreground', className: '' },
-  secondary: { base: 'tertiary', color: 'foreground', className: '' },
-  tinted: { base: 'ghost', color: 'accent', className: 'bg-accent-tint' },
-  danger: { base: 'ghost', color: 'danger', className: 'bg-danger-tint' },
-  onHero: { base: 'ghost', color: 'hero-start', className: 'bg-on-hero' },
+  primary: { color: 'accent-foreground', className: 'bg-accent' },
+  secondary: { color: 'foreground', className: 'bg-default' },
+  tinted: { color: 'accent', className: 'bg-accent-tint' },
+  danger: { color: 'danger', className: 'bg-danger-tint' },
+  onHero: { color: 'hero-start', className: 'bg-on-hero' },
 } as const;
 
 export type ButtonVariant = keyof typeof VARIANTS;
@@ -31,11 +31,14 @@ interface ButtonProps {
 
 export function Button(props: ButtonProps): ReactNode {
   const { label, onPress, variant = 'primary', size = 'large', icon, isDisabled } = props;
-  const { base, color, className } = VARIANTS[variant];
+  const { color, className } = VARIANTS[variant];
+  const labelColor = useColor(color);
   const isLarge = size === 'large';
   return (
     <HeroButton
-      variant={base}
+      animation={{
+        highlight: { backgroundColor: { value: labelColor }, opacity: { value: [0, 0.15] } },
+      }}
       isDisabled={isDisabled}
       aria-label={props.accessibilityLabel}
       onPress={() => onPress()}
@@ -50,7 +53,8 @@ export function Button(props: ButtonProps): ReactNode {
       <Text
         variant="label"
         className={cn('shrink text-center', !isLarge && 'text-sm')}
-        style={{ color: useColor(color) }}
+        maxFontSizeMultiplier={1.35}
+        style={{ color: labelColor }}
       >
         {label}
       </Text>

@@ -1,4 +1,5 @@
 import { Dialog } from 'heroui-native/dialog';
+import { useToast } from 'heroui-native/toast';
 import type { LucideIcon } from 'lucide-react-native';
 import { createContext, useCallback, useState, type ReactNode } from 'react';
 import { Keyboard, ScrollView, View } from 'react-native';
@@ -26,11 +27,16 @@ const DialogContext = createContext<ShowDialog | null>(null);
 export function DialogProvider({ children }: { children: ReactNode }): ReactNode {
   const [queue, setQueue] = useState<OpenDialog[]>([]);
   const [dialog] = queue;
+  const hideToasts = useToast().toast.hide;
 
-  const showDialog: ShowDialog = useCallback((request) => {
-    Keyboard.dismiss();
-    return new Promise((resolve) => setQueue((waiting) => [...waiting, { ...request, resolve }]));
-  }, []);
+  const showDialog: ShowDialog = useCallback(
+    (request) => {
+      Keyboard.dismiss();
+      hideToasts('all');
+      return new Promise((resolve) => setQueue((waiting) => [...waiting, { ...request, resolve }]));
+    },
+    [hideToasts],
+  );
 
   function closeDialog(actionId: string | null): void {
     dialog?.resolve(actionId);

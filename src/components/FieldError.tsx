@@ -1,15 +1,13 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { type ReactNode } from 'react';
+import { View } from 'react-native';
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 /** Renders nothing while `message` is null, and announces each new message. */
 export function FieldError({ message }: { message: string | null }): ReactNode {
-  useEffect(() => {
-    if (message !== null) AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
-
+  useAnnouncement(message);
   if (message === null) return null;
   return (
     <View role="alert" className="flex-row gap-1.5">

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useHue, type Hue } from '@/hooks/useColor';
 
 interface NoticeProps {
@@ -17,9 +18,10 @@ interface NoticeProps {
 /** A tinted message that does not block the screen. */
 export function Notice({ icon, hue = 'accent', title, message, action }: NoticeProps): ReactNode {
   const { color, tint } = useHue(hue);
+  useAnnouncement(`${title}. ${message}`);
   return (
     <View className="gap-3 rounded-2xl p-3.5" style={{ backgroundColor: tint }}>
-      <View aria-live="polite" className="flex-row gap-2.5">
+      <View className="flex-row gap-2.5">
         <Icon icon={icon} color={hue} />
         <View className="flex-1 gap-0.5">
           <Text variant="label" className="text-sm" style={{ color }}>

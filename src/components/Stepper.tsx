@@ -17,14 +17,14 @@ interface StepperProps {
 export function Stepper(props: StepperProps): ReactNode {
   const { quantityName, onStep, isAtMin, isAtMax, children } = props;
   return (
-    <View className="flex-row items-center gap-2">
+    <View className="flex-row items-center justify-between gap-2">
       <IconButton
         icon={Minus}
         label={`Decrease ${quantityName}`}
         isDisabled={isAtMin}
         onPress={() => onStep(-1)}
       />
-      <View className="grow shrink items-center">{children}</View>
+      <View className="shrink">{children}</View>
       <IconButton
         icon={Plus}
         label={`Increase ${quantityName}`}

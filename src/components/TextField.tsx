@@ -17,8 +17,8 @@ export function Input({ isInvalid, className, ...props }: InputProps): ReactNode
       placeholderTextColorClassName="accent-muted"
       selectionColorClassName="accent-accent"
       className={cn(
-        'min-h-12 min-w-0 rounded-2xl border-[1.5px] bg-surface px-3.5 py-3 font-normal text-[16px] text-foreground',
-        isInvalid ? 'border-danger' : 'border-border focus:border-accent',
+        'min-h-12 min-w-0 rounded-2xl border bg-surface px-3.5 py-3 font-normal text-[16px] text-foreground',
+        isInvalid ? 'border-danger' : 'border-control-border focus:border-accent',
         className,
       )}
       {...props}

@@ -4,7 +4,7 @@ import { useServices } from './useServices';
 import { MINUTE_MS } from '@/domain/time/duration';
 import { getEpochDay, type EpochDay } from '@/domain/time/localTime';
 import { toLocalMs } from '@/domain/time/timeZone';
-import type { CalendarPreferences, Clock } from '@/platform/clock';
+import { readTime, type CalendarPreferences, type Clock } from '@/platform/clock';
 
 export interface LocalTime extends CalendarPreferences {
   nowEpochMs: number;
@@ -15,8 +15,7 @@ export interface LocalTime extends CalendarPreferences {
 const LocalTimeContext = createContext<LocalTime | null>(null);
 
 function readLocalTime(clock: Clock): LocalTime {
-  const nowEpochMs = clock.getNowEpochMs();
-  const timeZone = clock.getTimeZone();
+  const { nowEpochMs, timeZone } = readTime(clock);
   const today = getEpochDay(toLocalMs(nowEpochMs, timeZone));
   return { nowEpochMs, timeZone, today, ...clock.getCalendarPreferences() };
 }

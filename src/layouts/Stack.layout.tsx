@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import X from 'lucide-react-native/icons/x';
-import { useState, type ReactNode, type Ref } from 'react';
+import { useCallback, useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import {
   KeyboardAwareScrollView,
@@ -13,6 +13,7 @@ import { Footer } from './Footer';
 import { Header } from './Header';
 import { IconButton } from '@/components/Button';
 import { Text } from '@/components/Text';
+import { ScrollToTopContext } from '@/hooks/useScrollToTop';
 
 interface StackLayoutProps {
   title: string;
@@ -24,7 +25,8 @@ interface StackLayoutProps {
   headerContent?: ReactNode;
   /** A row of buttons that stays at the bottom, above the keyboard. */
   footer?: ReactNode;
-  scrollRef?: Ref<KeyboardAwareScrollViewRef>;
+  /** A new value remounts the content, scrolled to its top. */
+  scrollKey?: number;
   children: ReactNode;
 }
 
@@ -32,10 +34,12 @@ interface StackLayoutProps {
 const FIELD_CLEARANCE = 48;
 
 export function StackLayout(props: StackLayoutProps): ReactNode {
-  const { title, caption, leaveLabel = 'Back', footer, scrollRef } = props;
+  const { title, caption, leaveLabel = 'Back', footer, scrollKey } = props;
   const navigation = useNavigation();
   const bottomInset = useSafeAreaInsets().bottom;
   const [footerHeight, setFooterHeight] = useState(0);
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const scrollToTop = useCallback(() => scrollRef.current?.scrollTo({ y: 0, animated: false }), []);
   return (
     <View className="flex-1 bg-background">
       <Header>
@@ -65,13 +69,16 @@ export function StackLayout(props: StackLayoutProps): ReactNode {
         {props.headerContent}
       </Header>
       <KeyboardAwareScrollView
+        key={scrollKey}
         ref={scrollRef}
         bottomOffset={footerHeight + FIELD_CLEARANCE}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         contentContainerStyle={{ flexGrow: 1, paddingBottom: footer ? 0 : bottomInset }}
       >
-        <View className="grow gap-3 p-4">{props.children}</View>
+        <ScrollToTopContext value={scrollToTop}>
+          <View className="grow gap-3 p-4">{props.children}</View>
+        </ScrollToTopContext>
       </KeyboardAwareScrollView>
       {footer && (
         <KeyboardStickyView offset={{ opened: bottomInset }}>

@@ -38,7 +38,11 @@ export function TabLayout({ title, headerContent, children }: TabLayoutProps): R
 
 export function TabScrollView({ children }: { children: ReactNode }): ReactNode {
   return (
-    <ScrollView contentContainerClassName="grow gap-3 p-4" keyboardShouldPersistTaps="handled">
+    <ScrollView
+      contentContainerClassName="grow gap-3 p-4"
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+    >
       {children}
     </ScrollView>
   );

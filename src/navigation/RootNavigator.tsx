@@ -47,7 +47,12 @@ export function RootNavigator(): ReactNode {
         <Stack.Screen name="MeasureNow" component={MeasureNowScreen} />
         <Stack.Screen name="Session" component={SessionScreen} />
         <Stack.Screen name="EntryDetail" component={EntryDetailScreen} />
-        <Stack.Screen name="TrendDetail" component={TrendDetailScreen} />
+        <Stack.Screen
+          name="TrendDetail"
+          component={TrendDetailScreen}
+          // From iOS 26 a swipe anywhere goes back, which would compete with a drag on a chart.
+          options={{ fullScreenGestureEnabled: false }}
+        />
         <Stack.Screen name="Restore" component={RestoreScreen} />
         <Stack.Screen name="Help" component={HelpScreen} />
       </Stack.Navigator>

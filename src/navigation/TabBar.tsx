@@ -5,7 +5,7 @@ import House from 'lucide-react-native/icons/house';
 import NotebookText from 'lucide-react-native/icons/notebook-text';
 import Send from 'lucide-react-native/icons/send';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import type { TabRoutes } from './routes';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
@@ -13,6 +13,9 @@ import { Touchable } from '@/components/Touchable';
 import { Footer } from '@/layouts/Footer';
 
 const TAB_ICONS = { Home: House, History: NotebookText, Trends: ChartSpline, Export: Send };
+
+/** iOS has no trait for a tab, and would read it as plain text. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
   function pressTab({ key, name }: { key: string; name: string }): void {
@@ -27,7 +30,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
         return (
           <Touchable
             key={route.key}
-            role="tab"
+            role={TAB_ROLE}
             aria-selected={isSelected}
             onPress={() => pressTab(route)}
             className="flex-1 items-center gap-0.5"

@@ -19,7 +19,7 @@ export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   AlarmEditor: { alarm: Alarm | null };
   MeasureNow: undefined;
-  Session: { scaleTypes: ScaleType[]; prompt: Prompt | null };
+  Session: { scaleTypes: ScaleType[]; prompt: Prompt | null; unitLabel?: string };
   EntryDetail: { measurement: Measurement };
   TrendDetail: { scaleType: ScaleType; unitLabel: string | null; period: Period };
   Restore: undefined;

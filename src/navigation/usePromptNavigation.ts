@@ -33,12 +33,13 @@ export function usePromptNavigation(
       showToast('info', 'That alarm no longer exists.');
     } else if (!isInputOpen) {
       navigation.navigate('Session', toSessionParams(event.alarm, event.promptedAt));
+    } else if (openPrompt?.alarmId === event.alarm.id) {
+      // The open session keeps its input and now answers the later of the two prompts.
+      const promptedAt = Math.max(openPrompt.promptedAt ?? 0, event.promptedAt ?? 0) || null;
+      navigation.navigate('Session', toSessionParams(event.alarm, promptedAt));
     } else if (event.promptedAt === null) {
       showToast('info', 'Finish here first, then open the link again.');
-    } else if (
-      openPrompt?.alarmId !== event.alarm.id ||
-      openPrompt.promptedAt !== event.promptedAt
-    ) {
+    } else {
       showToast('info', `“${getAlarmTitle(event.alarm)}” is waiting for you on Home.`);
     }
   });

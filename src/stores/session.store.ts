@@ -1,6 +1,11 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { TakenTime } from '@/domain/measurements/measurement';
-import { createPage, replaceDraft, type SessionPage } from '@/domain/measurements/session';
+import {
+  createPage,
+  replaceDraft,
+  type Prefill,
+  type SessionPage,
+} from '@/domain/measurements/session';
 import type { ScaleDraft } from '@/domain/scales/scaleDefinition';
 import type { ScaleType } from '@/domain/scales/scaleType';
 
@@ -19,7 +24,7 @@ export interface SessionState {
 /** The state of one measurement session, held in memory only. */
 export function createSessionStore(
   scaleTypes: ScaleType[],
-  alarmName: string | null,
+  prefill: Prefill,
 ): StoreApi<SessionState> {
   return createStore((set) => {
     function updatePage(getUpdatedPage: (page: SessionPage) => SessionPage): void {
@@ -29,12 +34,12 @@ export function createSessionStore(
     }
 
     return {
-      pages: scaleTypes.map((scaleType) => createPage(scaleType, alarmName)),
+      pages: scaleTypes.map((scaleType) => createPage(scaleType, prefill)),
       pageIndex: 0,
       takenTime: null,
       setDraft: (draft) => updatePage((page) => replaceDraft(page, draft)),
       setNote: (note) => updatePage((page) => ({ ...page, note })),
-      resetPage: () => updatePage((page) => createPage(page.draft.scaleType, alarmName)),
+      resetPage: () => updatePage((page) => createPage(page.draft.scaleType, prefill)),
       setPageIndex: (pageIndex) => set({ pageIndex }),
       setTakenTime: (takenTime) => set({ takenTime }),
     };

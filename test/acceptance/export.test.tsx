@@ -205,3 +205,16 @@ test('a launch deletes the export files of the previous day', async () => {
 
   expect(phone.fileStore.chunksByPath.size).toBe(0);
 });
+
+test('Send is disabled while the counts reload after a new entry', async () => {
+  const phone = await openExport();
+  await press('Home', 'tab');
+  await startSession('Energy');
+  await press('7, High', 'radio');
+  await press('Finish');
+  jest.spyOn(phone.database, 'selectRows').mockReturnValue(new Promise(() => undefined));
+
+  await press('Export', 'tab');
+
+  expect(screen.getByRole('button', { name: 'Send by email' })).toBeDisabled();
+});

@@ -39,30 +39,43 @@ async function openEntry() {
 
 const WRITE_FLOWS = {
   'finishing a session': {
+    expected: { measurements: [{ note: 'Stored' }, { value: { value: 1 } }] },
     prepare: () => press('Answer Coffee').then(() => press('1', 'radio')),
     submit: () => press('Finish'),
   },
   'saving an alarm': {
+    expected: { alarms: [{ name: 'Coffee' }, { scaleTypes: ['energy'] }] },
     prepare: () => press('Add alarm').then(() => press('Energy', 'checkbox')),
     submit: () => press('Save'),
   },
   'deleting an alarm': {
+    expected: { alarms: [] },
     prepare: () => press(/^Every 2 hours$/),
     submit: () => press('Delete alarm').then(() => press('Delete')),
   },
-  'disabling an alarm': { prepare: flushUpdates, submit: () => press('Coffee alarm', 'switch') },
-  'dismissing a prompt': { prepare: flushUpdates, submit: () => press('Dismiss Coffee') },
+  'disabling an alarm': {
+    expected: { alarms: [{ enabled: false }] },
+    prepare: flushUpdates,
+    submit: () => press('Coffee alarm', 'switch'),
+  },
+  'dismissing a prompt': {
+    expected: { alarms: [{ pendingPromptAt: null }] },
+    prepare: flushUpdates,
+    submit: () => press('Dismiss Coffee'),
+  },
   'editing an entry': {
+    expected: { measurements: [{ note: 'Edited' }] },
     prepare: () => openEntry().then(() => typeText('Note', 'Edited')),
     submit: () => press('Save'),
   },
   'deleting an entry': {
+    expected: { measurements: [] },
     prepare: openEntry,
     submit: () => press('Delete entry').then(() => press('Delete')),
   },
 };
 
-describe.each(Object.entries(WRITE_FLOWS))('%s', (_name, { prepare, submit }) => {
+describe.each(Object.entries(WRITE_FLOWS))('%s', (_name, { prepare, submit, expected }) => {
   test.each(['executeScript', 'executeStatement'])(
     'reports a fault in %s, changes nothing and succeeds on retry',
     async (methodName) => {
@@ -77,7 +90,7 @@ describe.each(Object.entries(WRITE_FLOWS))('%s', (_name, { prepare, submit }) =>
       expect(await readDiary(phone)).toEqual(storedDiary);
 
       await submit();
-      expect(await readDiary(phone)).not.toEqual(storedDiary);
+      expect(await readDiary(phone)).toMatchObject(expected);
     },
   );
 });
@@ -105,7 +118,7 @@ test.each(['schedule', 'cancel', 'listScheduledIds', 'listDelivered', 'getPermis
 
     await press('Try again now');
 
-    expect(screen.queryByText('Some alarms may not ring')).not.toBeOnTheScreen();
+    expect(screen.queryByText('Alarms may not ring as set')).not.toBeOnTheScreen();
   },
 );
 
@@ -177,4 +190,36 @@ test('a render error shows the error boundary, and a retry recovers', async () =
   await press('Try again');
 
   expect(screen.getByText('No alarms yet')).toBeOnTheScreen();
+});
+
+test('unreadable settings do not keep the diary from opening', async () => {
+  const phone = await createPhone();
+  phone.settingsStore.setString('settings', '{"truncated');
+
+  await renderApp(phone);
+
+  expect(screen.getByText('No alarms yet')).toBeOnTheScreen();
+});
+
+test('a failed cancel is shown after the last alarm is deleted', async () => {
+  const phone = await launchApp({ alarms: [buildAlarm()] });
+  injectFault(phone.notifier, 'cancel');
+
+  await press(/^Coffee$/);
+  await press('Delete alarm');
+  await press('Delete');
+
+  expect(screen.getByText('Alarms may not ring as set')).toBeOnTheScreen();
+});
+
+test('a questionnaire that is skipped while saving fails starts again at its first item', async () => {
+  const phone = await launchApp();
+  await startSession('Life satisfaction');
+  for (let index = 0; index < 5; index += 1) await press('6, Agree', 'radio');
+  injectFault(phone.database, 'executeScript');
+
+  await press('Skip');
+  await press('Skip page');
+
+  expect(screen.getByText('In most ways my life is close to my ideal.')).toBeOnTheScreen();
 });

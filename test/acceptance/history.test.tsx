@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { buildMeasurement } from '@test/fakes/records';
 import {
+  flushUpdates,
   launchApp,
   pickDateTime,
   press,
@@ -131,4 +132,28 @@ describe('Entry detail', () => {
 
     expect(await readMeasurements(phone)).toEqual(expected);
   });
+});
+
+test('a label given in Entry detail fills an empty note', async () => {
+  const value = { scaleType: 'units', value: 2, unitLabel: null };
+  const phone = await openHistory([buildMeasurement({ value })]);
+  await press(/2 units/);
+
+  await typeText('Of what? (optional)', 'Wine');
+  await press('Save');
+
+  expect(await readMeasurements(phone)).toMatchObject([{ note: 'Wine' }]);
+});
+
+test('History keeps its loaded pages while an entry stays open for ten minutes', async () => {
+  const phone = await openTokyoEntry();
+  await flushUpdates(10 * 60_000);
+  const selectSpy = jest.spyOn(phone.database, 'selectRows');
+
+  await press('Back');
+
+  expect(selectSpy).not.toHaveBeenCalledWith(
+    expect.stringContaining('SELECT * FROM measurements'),
+    expect.anything(),
+  );
 });

@@ -125,3 +125,32 @@ test('a link to an unknown alarm lands on Home with a message', async () => {
   expect(screen.getByText('That alarm no longer exists.')).toBeOnTheScreen();
   expect(screen.getByText('No alarms yet')).toBeOnTheScreen();
 });
+
+test('an open session answers the newer prompt of its own alarm once that is tapped', async () => {
+  const { phone, notifications } = await launchAndFire();
+  await tapNotification(phone, notifications[0]);
+
+  await tapNotification(phone, (await fireNextAlarm(phone))[0]);
+  await answerUnits();
+
+  expect(await readMeasurements(phone)).toMatchObject([
+    { promptedAt: FIRST_FIRE_AT + 120 * MINUTE_MS },
+  ]);
+});
+
+test('saving an unchanged alarm keeps its pending prompt', async () => {
+  await launchAndFire();
+
+  await press(/^Every 2 hours$/);
+  await press('Save');
+
+  expect(screen.getByRole('button', { name: 'Answer Coffee' })).toBeOnTheScreen();
+});
+
+test('three pending prompts can be dismissed at once', async () => {
+  await launchAndFire([buildAlarm(), buildAlarm(), buildAlarm()]);
+
+  await press('Dismiss all 3 waiting prompts');
+
+  expect(screen.queryAllByRole('button', { name: 'Answer Coffee' })).toEqual([]);
+});

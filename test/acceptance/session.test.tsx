@@ -1,7 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { buildMeasurement } from '@test/fakes/records';
 import {
   flushUpdates,
+  getTab,
   launchApp,
   pickDateTime,
   press,
@@ -31,7 +33,7 @@ test('Finish confirms with a toast on Home', async () => {
   await press('Finish');
 
   expect(screen.getByText('1 entry saved')).toBeOnTheScreen();
-  expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
+  expect(getTab('Home')).toBeSelected();
 });
 
 test('an answer plays a haptic tick', async () => {
@@ -139,4 +141,27 @@ test('a quick tile records in three taps', async () => {
   await press('Finish');
 
   expect((await readMeasurements(phone)).at(-1).value).toEqual({ scaleType: 'nrs11', value: 2 });
+});
+
+test('the units quick tile records under the most used label', async () => {
+  const value = { scaleType: 'units', value: 1, unitLabel: 'Coffee' };
+  const phone = await launchApp({ measurements: [buildMeasurement({ value })] });
+
+  await press('Record Coffee');
+  await press('2', 'radio');
+  await press('Finish');
+
+  expect((await readMeasurements(phone)).at(-1).value).toEqual({ ...value, value: 2 });
+});
+
+test('a screen reader is told the new value of a stepper', async () => {
+  await launchApp();
+  await startSession('Sleep');
+
+  await press('Increase hours slept');
+
+  expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenLastCalledWith(
+    '7 h 15 min',
+    { queue: true },
+  );
 });

@@ -4,7 +4,7 @@ import { LineChart } from 'react-native-gifted-charts';
 import { generateSampleDiary } from '../../dev/sample/sampleDiary';
 import { DAY_MS, HOUR_MS } from '@/domain/time/duration';
 import { buildMeasurement } from '@test/fakes/records';
-import { launchApp, press, startSession, typeText } from '@test/support/app';
+import { getTab, launchApp, press, startSession, typeText } from '@test/support/app';
 
 const MIDNIGHT_EPOCH_MS = Date.parse('2027-01-11T00:00:00+01:00');
 const CHART_WIDTH = 330;
@@ -155,7 +155,7 @@ test('a day of the heat map opens its entries in History', async () => {
   await press(/^Nov 2026/);
   await press(/^Mon 2 Nov 2026: 9/);
 
-  expect(screen.getByRole('tab', { name: 'History' })).toBeSelected();
+  expect(getTab('History')).toBeSelected();
   expect(screen.getAllByRole('button', { name: /\/ 10/ })).toHaveLength(1);
   expect(screen.getByRole('button', { name: /9 \/ 10/ })).toBeOnTheScreen();
 });
@@ -206,4 +206,21 @@ test('a failed read of the detail can be retried', async () => {
   await press('Try again');
 
   expect(screen.getByLabelText('Entries: 1')).toBeOnTheScreen();
+});
+
+test('hard and loose stools do not average to "Typical"', async () => {
+  await openTrends([1, 7, 1, 7].map((value) => buildEntry({ scaleType: 'bristol', value }, 1)));
+
+  expect(screen.getByText('Average · Most often 1, 7')).toBeOnTheScreen();
+});
+
+test('pressing the History tab ends the filter of a heat map day', async () => {
+  await openTrends([buildPain(2), buildPain(9, 1)]);
+  await openDetail('Pain (0–10)');
+  await press(/^Yesterday: 9/);
+  await press('Home', 'tab');
+
+  await press('History', 'tab');
+
+  expect(screen.getAllByRole('button', { name: /\/ 10/ })).toHaveLength(2);
 });

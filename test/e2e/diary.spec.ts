@@ -81,3 +81,12 @@ test('a second tab explains that the database is in use', async ({ preview, cont
 
   await expect(secondPage.getByText(/Only one tab can use it/)).toBeVisible({ timeout: 60_000 });
 });
+
+test('a dialog stays in view after its animation', async ({ preview, page }) => {
+  await preview.open();
+  await saveCoffeeAlarm(preview);
+
+  await page.waitForTimeout(2000);
+
+  await expect(preview.getByRole('button', 'Not now')).toBeInViewport();
+});

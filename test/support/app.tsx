@@ -44,8 +44,14 @@ export async function launchApp(options?: PhoneOptions) {
   return phone;
 }
 
+/** A tab has the role button on iOS. */
+export function getTab(name: string) {
+  const role = Platform.OS === 'ios' ? 'button' : 'tab';
+  return screen.getByRole(role, { name: new RegExp(`^${name}$`) });
+}
+
 export async function press(name: string | RegExp, role = 'button') {
-  await fireEventAsync.press(screen.getByRole(role, { name }));
+  await fireEventAsync.press(role === 'tab' ? getTab(name) : screen.getByRole(role, { name }));
   await flushUpdates();
 }
 

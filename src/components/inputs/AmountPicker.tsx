@@ -1,16 +1,18 @@
 import { cn } from 'heroui-native/utils';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useAnswerHandler } from './AnswerGroup';
+import { useAnswerHandler } from './useAnswerHandler';
 import { Card } from '@/components/Card';
 import { Chip } from '@/components/Chip';
 import { Stepper } from '@/components/Stepper';
 import { Text } from '@/components/Text';
 import type { NumberRange } from '@/domain/scales/range';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { Hue } from '@/hooks/useColor';
 
 interface AmountPickerProps {
   quantityName: string;
+  placeholder: string;
   hue: Hue;
   range: NumberRange;
   /** Common amounts, offered as chips. */
@@ -28,6 +30,8 @@ export function AmountPicker(props: AmountPickerProps): ReactNode {
   const { quantityName, hue, presets, stepOrigin, formatAmount, value } = props;
   const { min, max, step = 1 } = props.range;
   const selectAmount = useAnswerHandler(props.onChange);
+  const amountText = value === null ? null : formatAmount(value);
+  useAnnouncement(amountText, { skipsFirst: true });
   return (
     <Card className="px-3">
       <Stepper
@@ -38,13 +42,15 @@ export function AmountPicker(props: AmountPickerProps): ReactNode {
           selectAmount(Math.max(min, (value ?? stepOrigin) + direction * step))
         }
       >
-        <Text
-          variant="display"
-          aria-live="polite"
-          className={cn('text-center', props.amountClassName, value === null && 'text-muted')}
-        >
-          {value === null ? '–' : formatAmount(value)}
-        </Text>
+        <View className="min-h-14 justify-center">
+          {amountText === null ? (
+            <Text className="text-center text-muted">{props.placeholder}</Text>
+          ) : (
+            <Text variant="display" className={cn('text-center', props.amountClassName)}>
+              {amountText}
+            </Text>
+          )}
+        </View>
       </Stepper>
       <View role="radiogroup" aria-label={quantityName} className="flex-row flex-wrap gap-1.5">
         {presets.map((amount) => (

@@ -1,38 +1,18 @@
 import { cn } from 'heroui-native/utils';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import type { AnswerOption } from './answerOption';
+import { useAnswerHandler } from './useAnswerHandler';
 import { SelectionMark } from '@/components/SelectionMark';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { useHue, type Hue } from '@/hooks/useColor';
-import { useServices } from '@/hooks/useServices';
 
-export interface AnswerOption {
-  value: number;
+interface AnswerGroupProps {
   label: string;
-  /** Shown in lists only. */
-  description?: string;
-  /** Shown in lists only. */
-  picture?: ReactNode;
-}
-
-interface SelectionProps {
   hue: Hue;
   value: number | null;
   onChange: (value: number) => void;
-}
-
-interface AnswerGroupProps extends SelectionProps {
-  label: string;
-}
-
-/** Wraps `onChange` with the haptic tick that confirms an answer. */
-export function useAnswerHandler(onChange: (value: number) => void): (value: number) => void {
-  const { device } = useServices().adapters;
-  return (value) => {
-    device.playHapticTick();
-    onChange(value);
-  };
 }
 
 /** Full-width answers, one to a row. */
@@ -103,9 +83,4 @@ export function AnswerGrid(props: AnswerGroupProps & { rows: AnswerOption[][] })
       ))}
     </View>
   );
-}
-
-/** Numbers `labels` in order, starting at `firstValue`. */
-export function toAnswerOptions(labels: string[], firstValue: number): AnswerOption[] {
-  return labels.map((label, index) => ({ value: firstValue + index, label }));
 }

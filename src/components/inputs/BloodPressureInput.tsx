@@ -1,10 +1,10 @@
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import { useRef, useState, type ReactNode, type Ref } from 'react';
 import { View, type TextInput } from 'react-native';
+import { SafetyNotice } from './SafetyNotice';
 import type { InputProps } from './inputProps';
 import { Card } from '@/components/Card';
 import { FieldError } from '@/components/FieldError';
-import { Notice } from '@/components/Notice';
 import { Text } from '@/components/Text';
 import { Input } from '@/components/TextField';
 import {
@@ -82,10 +82,19 @@ function focusIfEmpty(input: TextInput | null, text: string): void {
 export function BloodPressureInput({ draft, onChange }: InputProps<'bp'>): ReactNode {
   const diastolicRef = useRef<TextInput>(null);
   const pulseRef = useRef<TextInput>(null);
-  const value = parseDraft<'bp'>(draft);
+  // The advice must not disappear while the pulse is half typed.
+  const value = parseDraft<'bp'>({ ...draft, pulse: '' });
   const rowProps = { draft, onChange };
   return (
     <View className="gap-3">
+      {value !== null && isVeryHighPressure(value) && (
+        <SafetyNotice
+          icon={Stethoscope}
+          hue="warning"
+          title="This reading is very high"
+          message="Rest for a minute or two and measure again. If it is still this high, contact a clinician promptly. If you also have chest pain, breathlessness, back pain, numbness, weakness, or trouble seeing or speaking, call emergency services at once."
+        />
+      )}
       <Text className="px-1 text-muted">Use your blood pressure monitor</Text>
       <Card>
         <PressureRow
@@ -101,14 +110,6 @@ export function BloodPressureInput({ draft, onChange }: InputProps<'bp'>): React
         />
         <PressureRow {...rowProps} field="pulse" inputRef={pulseRef} />
       </Card>
-      {value !== null && isVeryHighPressure(value) && (
-        <Notice
-          icon={Stethoscope}
-          hue="warning"
-          title="This reading is very high"
-          message="Rest for a minute or two and measure again. If it is still this high, contact a clinician promptly. If you also have chest pain, breathlessness, back pain, numbness, weakness, or trouble seeing or speaking, call emergency services at once."
-        />
-      )}
     </View>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { AnswerList, toAnswerOptions } from './AnswerGroup';
+import { AnswerList } from './AnswerGroup';
+import { toAnswerOptions } from './answerOption';
 import type { InputProps } from './inputProps';
 import { PAIN4_LABELS } from '@/domain/scales/ratings';
 import { useColor, type Hue } from '@/hooks/useColor';

@@ -1,9 +1,10 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { type ReactNode } from 'react';
+import { View } from 'react-native';
 import Animated, { FadeInRight } from 'react-native-reanimated';
-import { AnswerGrid, AnswerList, toAnswerOptions } from './AnswerGroup';
+import { AnswerGrid, AnswerList } from './AnswerGroup';
+import { toAnswerOptions } from './answerOption';
 import { IconButton } from '@/components/Button';
 import { ProgressBar } from '@/components/ProgressBar';
 import { Text } from '@/components/Text';
@@ -11,6 +12,7 @@ import { findUnansweredIndex } from '@/domain/scales/questionnaireProgress';
 import { QUESTIONNAIRES } from '@/domain/scales/questionnaires';
 import type { QuestionnaireType } from '@/domain/scales/scaleType';
 import { SCALES } from '@/domain/scales/scales';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { Hue } from '@/hooks/useColor';
 
 interface QuestionnaireItemProps {
@@ -37,7 +39,7 @@ export function QuestionnaireItem(props: QuestionnaireItemProps): ReactNode {
     onChange: onAnswer,
   };
 
-  useEffect(() => AccessibilityInfo.announceForAccessibility(statement), [statement]);
+  useAnnouncement(statement);
 
   return (
     <View className="gap-3">

@@ -11,6 +11,7 @@ import { SCALES } from '@/domain/scales/scales';
 import { calculateRawScore, calculateScore } from '@/domain/scales/scoring';
 import { getEpochDay } from '@/domain/time/localTime';
 import { formatDate } from '@/domain/time/timeFormat';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useColor, type Hue } from '@/hooks/useColor';
 import { useDiaryQuery } from '@/hooks/useDiaryQuery';
 import { useLocalTime } from '@/hooks/useLocalTime';
@@ -92,8 +93,10 @@ export function QuestionnaireResult(props: QuestionnaireResultProps): ReactNode 
   const { bands, scoreFactor } = QUESTIONNAIRES[scaleType];
   const score = calculateScore(scaleType, items);
   const isIndex = scoreFactor !== 1;
+  const { label } = findBand(bands, score);
+  useAnnouncement(`Score ${score}, ${label}`);
   return (
-    <Card aria-live="polite">
+    <Card>
       <View>
         <Text variant="caption">
           {isIndex
@@ -105,7 +108,7 @@ export function QuestionnaireResult(props: QuestionnaireResultProps): ReactNode 
           <Text className="text-muted">{`out of ${SCALES[scaleType].range.max}`}</Text>
         </View>
         <Text variant="heading" role="heading" style={{ color: useColor(hue) }}>
-          {findBand(bands, score).label}
+          {label}
         </Text>
       </View>
       <BandedScale scaleType={scaleType} score={score} hue={hue} />

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { AmountPicker } from './AmountPicker';
-import { AnswerGrid, toAnswerOptions } from './AnswerGroup';
+import { AnswerGrid } from './AnswerGroup';
+import { toAnswerOptions } from './answerOption';
 import type { InputProps } from './inputProps';
 import { FieldLabel } from '@/components/TextField';
 import { formatSleepHours, SLEEP_QUALITY_LABELS, SLEEP_SCALE } from '@/domain/scales/sleep';
@@ -23,6 +24,7 @@ export function SleepInput({ draft, onChange, hue }: InputProps<'sleep'>): React
         <FieldLabel>Hours slept</FieldLabel>
         <AmountPicker
           quantityName="hours slept"
+          placeholder="Choose hours"
           hue={hue}
           range={SLEEP_SCALE.range}
           presets={[5, 6, 7, 8, 9]}

@@ -5,21 +5,17 @@ import type { InputProps } from './inputProps';
 import { Chip } from '@/components/Chip';
 import { TextField } from '@/components/TextField';
 import { findUnitLabelError, UNITS_SCALE } from '@/domain/scales/units';
-import { useDiaryQuery } from '@/hooks/useDiaryQuery';
-import { useServices } from '@/hooks/useServices';
+import { useFrequentUnitLabels } from '@/hooks/useFrequentUnitLabels';
 
 const MAX_SUGGESTION_COUNT = 6;
 
 export function UnitsInput({ draft, onChange, hue }: InputProps<'units'>): ReactNode {
-  const { measurements } = useServices();
-  const { data: suggestions = [] } = useDiaryQuery(
-    ['measurements', 'unitLabels'],
-    measurements.listFrequentUnitLabels,
-  );
+  const suggestions = useFrequentUnitLabels();
   return (
     <View className="gap-4">
       <AmountPicker
         quantityName="units"
+        placeholder="Choose a number"
         hue={hue}
         range={UNITS_SCALE.range}
         presets={[0, 1, 2, 3, 4]}

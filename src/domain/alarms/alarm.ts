@@ -2,6 +2,7 @@ import type { Schedule } from './recurrence';
 import type { ScaleType } from '@/domain/scales/scaleType';
 
 export const MAX_ENABLED_ALARM_COUNT = 30;
+export const ALARM_LIMIT_MESSAGE = `Up to ${MAX_ENABLED_ALARM_COUNT} alarms can be on at once`;
 
 /** The fields that the user edits. */
 export interface AlarmSettings extends Schedule {

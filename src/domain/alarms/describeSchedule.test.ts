@@ -17,6 +17,6 @@ test('follows a 12-hour clock', () => {
   const schedule = buildAlarmSettings({ maskFromHour: 22, maskToHour: 7 });
 
   expect(describeSchedule(schedule, { ...OPTIONS, uses24HourClock: false })).toBe(
-    'Every 2 hours, quiet 10 PM–7 AM',
+    'Every 2 hours, quiet 10\u00a0PM–7\u00a0AM',
   );
 });

@@ -1,9 +1,11 @@
+import { generateValue } from '../../../dev/sample/sampleValues';
 import {
   assertBackupSize,
   createAlarmParser,
   createMeasurementParser,
   parseBackupDocument,
 } from './parseBackup';
+import { SCALE_TYPES } from '@/domain/scales/scaleType';
 import { ValidationError } from '@/domain/validationError';
 import { buildAlarm, buildMeasurement } from '@test/fakes/records';
 import { buildBackupText } from '@test/support/backupHarness';
@@ -127,4 +129,11 @@ describe('createAlarmParser', () => {
     const alarm = createAlarmParser(TIME)(buildAlarm({ pendingPromptAt: 1 }), 0);
     expect(alarm).not.toHaveProperty('pendingPromptAt');
   });
+});
+
+test.each(SCALE_TYPES)('the schema accepts a %s measurement', (scaleType) => {
+  const value = generateValue(scaleType, { wellness: 0.5, random: () => 0.5, unitLabel: null });
+  const measurement = buildMeasurement({ value });
+
+  expect(createMeasurementParser()(measurement, 0)).toEqual(measurement);
 });

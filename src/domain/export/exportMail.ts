@@ -1,5 +1,5 @@
 import type { CsvFormat } from './csv';
-import { formatDayRange } from './exportRange';
+import { formatExportRange } from './exportRange';
 import { COMMON_COLUMNS, getCsvFileName } from './exportTable';
 import type { CsvColumn } from '@/domain/scales/scaleDefinition';
 import type { ScaleType } from '@/domain/scales/scaleType';
@@ -38,7 +38,7 @@ export function createMailText(
   files: FileSummary[],
   { dayRange, format }: { dayRange?: DayRange; format: CsvFormat },
 ): { subject: string; body: string } {
-  const dates = formatDayRange(
+  const dates = formatExportRange(
     dayRange ?? {
       firstDay: Math.min(...files.map(({ firstDay }) => firstDay)),
       lastDay: Math.max(...files.map(({ lastDay }) => lastDay)),

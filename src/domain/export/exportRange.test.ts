@@ -1,4 +1,4 @@
-import { findDayRangeError, formatDayRange, resolveDayRange } from './exportRange';
+import { findDayRangeError, formatExportRange, resolveDayRange } from './exportRange';
 import { fromCalendarDate } from '@/domain/time/localTime';
 
 const TODAY = fromCalendarDate({ year: 2027, month: 1, day: 11 });
@@ -10,7 +10,7 @@ test.each([
   ['custom', null, '13 Dec 2026 to 11 Jan'],
   ['custom', CUSTOM_RANGE, '9 Jan'],
 ])('resolves %s with customRange %j to %s', (preset, customRange, expected) => {
-  expect(formatDayRange(resolveDayRange({ preset, customRange }, TODAY), TODAY)).toBe(expected);
+  expect(formatExportRange(resolveDayRange({ preset, customRange }, TODAY), TODAY)).toBe(expected);
 });
 
 test('resolves the preset "all" to no range', () => {

@@ -25,7 +25,7 @@ export function findDayRangeError(dayRange: DayRange | undefined): string | null
 }
 
 /** Returns "5 Jan to 11 Jan", or one date for one day. `today` is as in `formatDate`. */
-export function formatDayRange({ firstDay, lastDay }: DayRange, today?: EpochDay): string {
+export function formatExportRange({ firstDay, lastDay }: DayRange, today?: EpochDay): string {
   const firstDate = formatDate(firstDay, today);
   return firstDay === lastDay ? firstDate : `${firstDate} to ${formatDate(lastDay, today)}`;
 }

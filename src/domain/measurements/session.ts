@@ -20,20 +20,32 @@ export interface Answer {
   note: string;
 }
 
-export function createPage(scaleType: ScaleType, alarmName: string | null): SessionPage {
+/** The text that each page of a session starts with. */
+export interface Prefill {
+  note: string;
+  unitLabel: string;
+}
+
+export function getPrefill(alarmName: string | null, unitLabel = ''): Prefill {
+  return alarmName === null
+    ? { note: unitLabel, unitLabel }
+    : { note: `Alarm: ${alarmName}`, unitLabel: alarmName };
+}
+
+export function createPage(scaleType: ScaleType, { note, unitLabel }: Prefill): SessionPage {
   const { emptyDraft } = SCALES[scaleType];
-  if (alarmName === null) return { draft: emptyDraft, note: '' };
   return {
-    draft: emptyDraft.scaleType === 'units' ? { ...emptyDraft, unitLabel: alarmName } : emptyDraft,
-    note: `Alarm: ${alarmName}`,
+    draft: emptyDraft.scaleType === 'units' ? { ...emptyDraft, unitLabel } : emptyDraft,
+    note,
   };
 }
 
 /** The note follows a units label for as long as the user has not written another note. */
 export function replaceDraft(page: SessionPage, draft: ScaleDraft): SessionPage {
   if (page.draft.scaleType !== 'units' || draft.scaleType !== 'units') return { ...page, draft };
-  const isNotePrefilled = page.note === page.draft.unitLabel.trim();
-  return { draft, note: isNotePrefilled ? draft.unitLabel.trim() : page.note };
+  const isLabelChanged = draft.unitLabel !== page.draft.unitLabel;
+  const isNotePrefilled = page.note === '' || page.note === page.draft.unitLabel.trim();
+  return { draft, note: isLabelChanged && isNotePrefilled ? draft.unitLabel.trim() : page.note };
 }
 
 /** Returns null unless the page is complete and valid. */
@@ -46,6 +58,6 @@ export function listAnswers(pages: SessionPage[]): Answer[] {
   return pages.map(parsePage).filter((answer) => answer !== null);
 }
 
-export function hasInput(page: SessionPage, alarmName: string | null): boolean {
-  return JSON.stringify(page) !== JSON.stringify(createPage(page.draft.scaleType, alarmName));
+export function hasInput(page: SessionPage, prefill: Prefill): boolean {
+  return JSON.stringify(page) !== JSON.stringify(createPage(page.draft.scaleType, prefill));
 }

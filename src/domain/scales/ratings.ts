@@ -19,7 +19,7 @@ export const ENERGY_BANDS: Bands = [
   { min: 7, label: 'High' },
 ];
 
-export const BRISTOL_BANDS: Bands = [
+const BRISTOL_BANDS: Bands = [
   { min: 1, label: 'Hard' },
   { min: 3, label: 'Typical' },
   { min: 6, label: 'Loose' },

@@ -3,10 +3,10 @@ import { fromCalendarDate, parseLocalDateTime } from './localTime';
 import { formatDay, formatDuration, formatTime } from './timeFormat';
 
 test.each([
-  ['00:05', '12:05 AM'],
-  ['09:30', '9:30 AM'],
-  ['12:00', '12:00 PM'],
-  ['23:59', '11:59 PM'],
+  ['00:05', '12:05\u00a0AM'],
+  ['09:30', '9:30\u00a0AM'],
+  ['12:00', '12:00\u00a0PM'],
+  ['23:59', '11:59\u00a0PM'],
 ])('formats %s as %s on a 12-hour clock', (time, expected) => {
   expect(formatTime(parseLocalDateTime(`2027-01-11T${time}`), false)).toBe(expected);
 });

@@ -11,6 +11,8 @@ import {
 import { toLocalMs } from './timeZone';
 import { formatCount } from '@/domain/text/count';
 
+export const NO_BREAK_SPACE = '\u00a0';
+
 const WEEKDAY_NAMES = 'Sunday Monday Tuesday Wednesday Thursday Friday Saturday'.split(' ');
 const MONTH_NAMES =
   'January February March April May June July August September October November December'.split(
@@ -39,7 +41,7 @@ export function formatTime(localMs: LocalMs, uses24HourClock: boolean): string {
   const minute = String(getMinute(localMs)).padStart(2, '0');
   return uses24HourClock
     ? `${String(hour).padStart(2, '0')}:${minute}`
-    : `${hour % 12 || 12}:${minute} ${hour < 12 ? 'AM' : 'PM'}`;
+    : `${hour % 12 || 12}:${minute}${NO_BREAK_SPACE}${hour < 12 ? 'AM' : 'PM'}`;
 }
 
 /** Returns "22:00" or "10 PM". */

@@ -17,11 +17,13 @@ import type { StackScreenProps } from '@/navigation/routes';
 
 export function AlarmEditorScreen({ route }: StackScreenProps<'AlarmEditor'>): ReactNode {
   const { alarm } = route.params;
-  const { form, onChange, settings, errors, saveAlarm, confirmDelete } = useAlarmEditor(alarm);
+  const { form, onChange, settings, errors, refusalCount, saveAlarm, confirmDelete } =
+    useAlarmEditor(alarm);
   const formProps = { form, onChange };
   return (
     <StackLayout
       title={alarm === null ? 'New alarm' : 'Edit alarm'}
+      scrollKey={refusalCount}
       footer={<Button label="Save" onPress={saveAlarm} className="grow" />}
     >
       <Card>

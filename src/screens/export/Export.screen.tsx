@@ -16,8 +16,8 @@ export function ExportScreen(): ReactNode {
   const { query, request } = form;
   const exportRun = useExportRun(request);
   const hasForm = query.isSuccess && !query.data.isDiaryEmpty;
-  // The selection depends on the counts, so it is not final until those of the new range arrive.
-  const isReady = request.scaleTypes.length > 0 && !query.isPlaceholderData;
+  // The selection depends on the counts, so it is not final while they reload.
+  const isReady = request.scaleTypes.length > 0 && !query.isFetching;
 
   return (
     <TabLayout title="Export">

@@ -10,7 +10,7 @@ import { ScaleInput } from '@/components/inputs/ScaleInput';
 import { TakenTimeField } from '@/components/inputs/TakenTimeField';
 import { SCALE_APPEARANCE } from '@/components/scales/scaleAppearance';
 import { findFutureTimeError, getTakenLocalMs } from '@/domain/measurements/measurement';
-import { parsePage, type Answer } from '@/domain/measurements/session';
+import { parsePage, replaceDraft, type Answer } from '@/domain/measurements/session';
 import { SCALES, toDraft } from '@/domain/scales/scales';
 import { formatDayAndTime } from '@/domain/time/timeFormat';
 import { useAction } from '@/hooks/useAction';
@@ -81,7 +81,7 @@ export function EntryDetailScreen({ route }: StackScreenProps<'EntryDetail'>): R
           draft={form.draft}
           // An entry moved to a later time must not be compared with its own stored row.
           takenAt={takenAt}
-          onChange={(draft) => setForm({ ...form, draft })}
+          onChange={(draft) => setForm({ ...form, ...replaceDraft(form, draft) })}
         />
         <NoteField note={form.note} onChange={(text) => setForm({ ...form, note: text })} />
         <TakenTimeField

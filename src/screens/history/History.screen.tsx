@@ -1,5 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { HistoryFilters } from './components/HistoryFilters';
 import { HistoryRow } from './components/HistoryRow';
 import type { HistoryItem } from './historyItems';
@@ -11,12 +12,14 @@ import { useFrequentScaleTypes } from '@/hooks/useFrequentScaleTypes';
 import { TabLayout, TabScrollView } from '@/layouts/Tab.layout';
 import type { TabScreenProps } from '@/navigation/routes';
 
+const NO_FILTERS = { scaleType: undefined, epochDay: undefined };
+
 /** FlashList renders a row again only if its item or this function changes. */
-function renderRow({ item }: { item: HistoryItem }): ReactNode {
+function renderRow({ item }: { item: HistoryItem }): ReactElement {
   return <HistoryRow item={item} />;
 }
 
-export function HistoryScreen({ navigation, route }: TabScreenProps<'History'>): ReactNode {
+function FilteredHistory({ navigation, route }: TabScreenProps<'History'>): ReactNode {
   const { params = {} } = route;
   const { scaleType, epochDay } = params;
   const [searchText, setSearchText] = useState('');
@@ -26,11 +29,11 @@ export function HistoryScreen({ navigation, route }: TabScreenProps<'History'>):
   const isDiaryEmpty = useFrequentScaleTypes()?.length === 0;
   const listRef = useRef<FlashListRef<HistoryItem>>(null);
 
-  useEffect(() => listRef.current?.scrollToTop(), [scaleType, epochDay, noteQuery]);
+  useEffect(() => listRef.current?.scrollToTop(), [scaleType, noteQuery]);
 
   function clearFilters(): void {
     setSearchText('');
-    navigation.setParams({ scaleType: undefined, epochDay: undefined });
+    navigation.setParams(NO_FILTERS);
   }
 
   function loadNextPage(): void {
@@ -82,10 +85,25 @@ export function HistoryScreen({ navigation, route }: TabScreenProps<'History'>):
           contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 16 }}
         />
       ) : (
-        <TabScrollView>
-          <QueryView query={query}>{() => emptyState}</QueryView>
-        </TabScrollView>
+        <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+          <TabScrollView>
+            <QueryView query={query}>{() => emptyState}</QueryView>
+          </TabScrollView>
+        </KeyboardAvoidingView>
       )}
     </TabLayout>
   );
+}
+
+/** A day opened from Trends starts with no search text, and lasts until the tab is pressed. */
+export function HistoryScreen(props: TabScreenProps<'History'>): ReactNode {
+  const { navigation, route } = props;
+  const epochDay = route.params?.epochDay;
+
+  useEffect(() => {
+    if (epochDay === undefined) return;
+    return navigation.addListener('tabPress', () => navigation.setParams(NO_FILTERS));
+  }, [navigation, epochDay]);
+
+  return <FilteredHistory key={epochDay} {...props} />;
 }

@@ -7,11 +7,13 @@ export type HistoryItem =
 
 /** Puts a heading before each run of measurements that share a local date. */
 export function listHistoryItems(measurements: Measurement[]): HistoryItem[] {
-  const days = measurements.map((measurement) => getEpochDay(getTakenLocalMs(measurement)));
-  return measurements.flatMap((measurement, index): HistoryItem[] => {
-    const epochDay = getEpochDay(getTakenLocalMs(measurement));
-    const isFirst = days[index - 1] !== epochDay;
-    const isLast = days[index + 1] !== epochDay;
+  const rows = measurements.map((measurement) => ({
+    measurement,
+    epochDay: getEpochDay(getTakenLocalMs(measurement)),
+  }));
+  return rows.flatMap(({ measurement, epochDay }, index): HistoryItem[] => {
+    const isFirst = rows[index - 1]?.epochDay !== epochDay;
+    const isLast = rows[index + 1]?.epochDay !== epochDay;
     const entry: HistoryItem = { type: 'entry', key: measurement.id, measurement, isFirst, isLast };
     return isFirst ? [{ type: 'heading', key: `day:${measurement.id}`, epochDay }, entry] : [entry];
   });

@@ -1,11 +1,12 @@
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { AlarmCard } from './components/AlarmCard';
 import { HeroCard } from './components/HeroCard';
-import { PendingPromptCard } from './components/PendingPromptCard';
+import { PendingPrompts } from './components/PendingPrompts';
 import { QuickTiles } from './components/QuickTiles';
 import { SchedulerNotice } from './components/SchedulerNotice';
-import { useAlarmStatuses } from './useAlarmStatuses';
+import { useAlarmStatuses } from './hooks/useAlarmStatuses';
 import { Button } from '@/components/Button';
 import { Card, SectionHeading } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
@@ -30,12 +31,7 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactNode {
     <TabLayout title="Tidemark">
       <TabScrollView>
         <HeroCard alarmStatuses={alarmStatuses} />
-        {alarmStatuses.map(
-          ({ alarm }) =>
-            alarm.pendingPromptAt !== null && (
-              <PendingPromptCard key={alarm.id} alarm={alarm} promptedAt={alarm.pendingPromptAt} />
-            ),
-        )}
+        <PendingPrompts alarms={query.data ?? []} />
         <SchedulerNotice alarmStatuses={alarmStatuses} />
         <QuickTiles />
         <QueryView query={query}>
@@ -52,11 +48,13 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactNode {
               </Card>
             ) : (
               <>
-                <SectionHeading>Alarms</SectionHeading>
+                <View className="flex-row items-center justify-between">
+                  <SectionHeading>Alarms</SectionHeading>
+                  <Button {...addAlarmAction} variant="tinted" size="small" />
+                </View>
                 {alarmStatuses.map(({ alarm, status }) => (
                   <AlarmCard key={alarm.id} alarm={alarm} status={status} />
                 ))}
-                <Button {...addAlarmAction} variant="secondary" />
               </>
             )
           }

@@ -1,8 +1,6 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import Check from 'lucide-react-native/icons/check';
-import { useEffect, useRef, type ReactNode } from 'react';
-import { Keyboard, View } from 'react-native';
-import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+import { type ReactNode } from 'react';
+import { View } from 'react-native';
 import Animated, { FadeInRight } from 'react-native-reanimated';
 import { useSession } from './hooks/useSession';
 import { Button, IconButton } from '@/components/Button';
@@ -15,6 +13,7 @@ import { TakenTimeField } from '@/components/inputs/TakenTimeField';
 import { SCALE_APPEARANCE } from '@/components/scales/scaleAppearance';
 import { createTakenTime } from '@/domain/measurements/measurement';
 import { SCALES } from '@/domain/scales/scales';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useLocalTime } from '@/hooks/useLocalTime';
 import { StackLayout } from '@/layouts/Stack.layout';
 import type { StackScreenProps } from '@/navigation/routes';
@@ -25,24 +24,22 @@ export function SessionScreen(props: StackScreenProps<'Session'>): ReactNode {
   const { page, pages, pageIndex, takenTime, isLastPage } = session;
   const { scaleType } = page.draft;
   const { nowEpochMs, timeZone } = useLocalTime();
-  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const hasSeveralPages = pages.length > 1;
   const captionParts = [
     hasSeveralPages && `${pageIndex + 1} of ${pages.length}`,
     prompt?.alarmName,
   ];
 
-  useEffect(() => {
-    Keyboard.dismiss();
-    scrollRef.current?.scrollTo({ y: 0, animated: false });
-  }, [pageIndex]);
+  // A questionnaire heads the page with its current statement instead.
+  const question = 'items' in page.draft ? null : SCALES[scaleType].question;
+  useAnnouncement(question, { skipsFirst: true });
 
   return (
     <StackLayout
       title={SCALES[scaleType].label}
       caption={captionParts.filter(Boolean).join(' · ') || undefined}
       leaveLabel="Close"
-      scrollRef={scrollRef}
+      scrollKey={pageIndex}
       headerAccessory={<IconBadge {...SCALE_APPEARANCE[scaleType]} size={44} />}
       headerContent={
         hasSeveralPages && (
@@ -62,20 +59,18 @@ export function SessionScreen(props: StackScreenProps<'Session'>): ReactNode {
           <Button label="Skip" variant="secondary" onPress={session.skipPage} />
           <Button
             label={isLastPage ? 'Finish' : 'Next'}
-            icon={isLastPage ? Check : undefined}
-            isDisabled={!session.canAdvance}
-            onPress={session.advance}
+            isDisabled={!session.canSubmitPage}
+            onPress={session.submitPage}
             className="grow"
           />
         </>
       }
     >
-      <Animated.View key={pageIndex} entering={FadeInRight.duration(200)}>
+      <Animated.View entering={FadeInRight.duration(200)}>
         <View className="gap-3 xs:gap-4">
-          {/* A questionnaire heads the page with its current statement instead. */}
-          {!('items' in page.draft) && (
+          {question !== null && (
             <Text variant="title" role="heading" className="px-1 text-xl xs:pt-2 xs:text-2xl">
-              {SCALES[scaleType].question}
+              {question}
             </Text>
           )}
           <ScaleInput

@@ -7,6 +7,7 @@ import { Stepper } from '@/components/Stepper';
 import { Text } from '@/components/Text';
 import { Toggle } from '@/components/Toggle';
 import { formatHour } from '@/domain/time/timeFormat';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useLocalTime } from '@/hooks/useLocalTime';
 
 const NIGHT_MASK = { maskFromHour: 22, maskToHour: 7 };
@@ -21,12 +22,14 @@ interface HourRowProps {
 
 function HourRow({ label, quantityName, hour, onChange }: HourRowProps): ReactNode {
   const { uses24HourClock } = useLocalTime();
+  const hourText = formatHour(hour, uses24HourClock);
+  useAnnouncement(hourText, { skipsFirst: true });
   return (
     <View className="flex-row flex-wrap items-center justify-between gap-2 pl-1">
       <Text className="font-medium">{label}</Text>
       <Stepper quantityName={quantityName} onStep={(step) => onChange((hour + step + 24) % 24)}>
-        <Text variant="numeral" aria-live="polite" className="min-w-20 text-center">
-          {formatHour(hour, uses24HourClock)}
+        <Text variant="numeral" className="min-w-20 text-center">
+          {hourText}
         </Text>
       </Stepper>
     </View>
@@ -38,7 +41,11 @@ export function QuietHoursCard({ form, onChange }: AlarmFormProps): ReactNode {
   const hasMask = maskFromHour !== null && maskToHour !== null;
   return (
     <Card>
-      <CardHeader icon={MoonStar} title="Quiet hours" caption="Such as overnight">
+      <CardHeader
+        icon={MoonStar}
+        title="Quiet hours"
+        caption={hasMask ? 'No prompts in these hours' : 'Off, so it can ring at night'}
+      >
         <Toggle
           label="Quiet hours"
           isOn={hasMask}

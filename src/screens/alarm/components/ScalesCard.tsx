@@ -19,6 +19,7 @@ export function ScalesCard({
   return (
     <Card>
       <CardHeader icon={ListChecks} title="Ask me about" caption="Choose one or more scales" />
+      <FieldError message={error} />
       <View className="flex-row flex-wrap gap-2">
         {SCALE_TYPES.map((scaleType) => {
           const { icon, hue } = SCALE_APPEARANCE[scaleType];
@@ -38,7 +39,6 @@ export function ScalesCard({
           );
         })}
       </View>
-      <FieldError message={error} />
     </Card>
   );
 }

@@ -15,6 +15,8 @@ import { useShowToast } from '@/hooks/useShowToast';
 interface AlarmEditor extends AlarmFormProps {
   settings: AlarmSettings;
   errors: AlarmErrors;
+  /** How often Save was refused for an error at the top of the form. */
+  refusalCount: number;
   saveAlarm: () => void;
   confirmDelete: (alarm: Alarm) => Promise<void>;
 }
@@ -31,14 +33,14 @@ export function useAlarmEditor(alarm: Alarm | null): AlarmEditor {
       : toAlarmForm(alarm),
   );
   const [form, setForm] = useState(initialForm);
-  const [hasPressedSave, setHasPressedSave] = useState(false);
+  const [refusalCount, setRefusalCount] = useState(0);
   const settings = useMemo(() => toAlarmSettings(form), [form]);
   const errors = findAlarmErrors(settings, localTime);
-  const closeEditor = useDiscardGuard(JSON.stringify(form) !== JSON.stringify(initialForm));
+  const hasChanges = JSON.stringify(form) !== JSON.stringify(initialForm);
+  const closeEditor = useDiscardGuard(hasChanges);
 
   const save = useAction(
     async () => {
-      setHasPressedSave(true);
       await alarms.saveAlarm(settings, alarm?.id ?? null);
       closeEditor();
       showToast('success', 'Alarm saved');
@@ -47,6 +49,13 @@ export function useAlarmEditor(alarm: Alarm | null): AlarmEditor {
     'The alarm couldn’t be saved. Your changes are still here, so please try again.',
     { isOnce: true },
   );
+
+  function saveAlarm(): void {
+    if (errors.name !== null || errors.scaleTypes !== null) setRefusalCount(refusalCount + 1);
+    // Saving an unchanged alarm would discard its pending prompt.
+    else if (alarm !== null && !hasChanges) closeEditor();
+    else save.run();
+  }
 
   const deleteAlarm = useAction(async (id: string) => {
     await alarms.deleteAlarm(id);
@@ -68,9 +77,10 @@ export function useAlarmEditor(alarm: Alarm | null): AlarmEditor {
     form,
     settings,
     // A new alarm starts with no scale, which is not an error until the user tries to save.
-    errors: { ...errors, scaleTypes: hasPressedSave ? errors.scaleTypes : null },
+    errors: { ...errors, scaleTypes: refusalCount > 0 ? errors.scaleTypes : null },
     onChange: (changes) => setForm((current) => ({ ...current, ...changes })),
-    saveAlarm: save.run,
+    refusalCount,
+    saveAlarm,
     confirmDelete,
   };
 }

@@ -1,10 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Archive from 'lucide-react-native/icons/archive';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { useBackup } from '../hooks/useBackup';
-import { BackupProgressView } from './BackupProgressView';
-import { Button } from '@/components/Button';
+import { BackupActions } from './BackupActions';
 import { Card, CardHeader } from '@/components/Card';
 import { Text } from '@/components/Text';
 import { formatInstant } from '@/domain/time/timeFormat';
@@ -15,7 +12,6 @@ export function BackupCard(): ReactNode {
   const navigation = useNavigation();
   const localTime = useLocalTime();
   const { lastBackupAt } = useSettings();
-  const { createBackup, progress } = useBackup();
   const caption =
     lastBackupAt === null
       ? 'No backup yet'
@@ -27,26 +23,10 @@ export function BackupCard(): ReactNode {
         One file with all your entries and alarms, to keep or to move to a new phone. It is not
         encrypted, so store it somewhere you trust.
       </Text>
-      {progress ? (
-        <BackupProgressView progress={progress} />
-      ) : (
-        <View className="flex-row flex-wrap gap-2">
-          <Button
-            label="Restore"
-            variant="secondary"
-            size="small"
-            className="grow"
-            onPress={() => navigation.navigate('Restore')}
-          />
-          <Button
-            label="Back up"
-            variant="tinted"
-            size="small"
-            className="grow"
-            onPress={createBackup}
-          />
-        </View>
-      )}
+      <BackupActions
+        backupLabel="Back up"
+        otherAction={{ label: 'Restore', onPress: () => navigation.navigate('Restore') }}
+      />
     </Card>
   );
 }

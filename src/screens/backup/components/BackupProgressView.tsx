@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { ProgressBar } from '@/components/ProgressBar';
 import { Text } from '@/components/Text';
 import { formatEntryCount, formatInteger } from '@/domain/text/count';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { BackupProgress } from '@/services/backupProgress';
 
 const STAGE_LABELS: Record<BackupProgress['stage'], string> = {
@@ -15,11 +16,10 @@ const STAGE_LABELS: Record<BackupProgress['stage'], string> = {
 export function BackupProgressView({ progress }: { progress: BackupProgress }): ReactNode {
   const { stage, completedCount, totalCount } = progress;
   const label = STAGE_LABELS[stage];
+  useAnnouncement(label);
   return (
     <View className="gap-2">
-      <Text variant="label" aria-live="polite">
-        {`${label}…`}
-      </Text>
+      <Text variant="label">{`${label}…`}</Text>
       <ProgressBar label={label} completedCount={completedCount} totalCount={totalCount} />
       <Text variant="caption" className="tabular-nums">
         {totalCount === 0

@@ -1,9 +1,6 @@
 import Archive from 'lucide-react-native/icons/archive';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { useBackup } from '../hooks/useBackup';
-import { BackupProgressView } from './BackupProgressView';
-import { Button } from '@/components/Button';
+import { BackupActions } from './BackupActions';
 import { Card, CardHeader } from '@/components/Card';
 import { Text } from '@/components/Text';
 import { useDiaryQuery } from '@/hooks/useDiaryQuery';
@@ -14,7 +11,6 @@ export function BackupReminder(): ReactNode {
   const { backups } = useServices();
   const { today } = useLocalTime();
   const { lastBackupAt, backupReminderDismissedAt } = useSettings();
-  const { createBackup, progress } = useBackup();
   const { data: isDue } = useDiaryQuery(
     ['measurements', 'backupReminder', today, lastBackupAt, backupReminderDismissedAt],
     backups.isReminderDue,
@@ -27,27 +23,14 @@ export function BackupReminder(): ReactNode {
         Some entries have gone 30 days without a backup. The file is not encrypted, so store it
         somewhere you trust.
       </Text>
-      {progress ? (
-        <BackupProgressView progress={progress} />
-      ) : (
-        <View className="flex-row flex-wrap gap-2">
-          <Button
-            label="Later"
-            accessibilityLabel="Back up later"
-            variant="secondary"
-            size="small"
-            className="grow"
-            onPress={backups.dismissReminder}
-          />
-          <Button
-            label="Back up now"
-            variant="tinted"
-            size="small"
-            className="grow"
-            onPress={createBackup}
-          />
-        </View>
-      )}
+      <BackupActions
+        backupLabel="Back up now"
+        otherAction={{
+          label: 'Later',
+          accessibilityLabel: 'Back up later',
+          onPress: backups.dismissReminder,
+        }}
+      />
     </Card>
   );
 }

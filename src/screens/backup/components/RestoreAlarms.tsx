@@ -6,7 +6,7 @@ import { Notice } from '@/components/Notice';
 import { Text } from '@/components/Text';
 import { Toggle } from '@/components/Toggle';
 import { ScaleTags } from '@/components/scales/ScaleTags';
-import { getAlarmTitle, MAX_ENABLED_ALARM_COUNT } from '@/domain/alarms/alarm';
+import { getAlarmTitle, ALARM_LIMIT_MESSAGE } from '@/domain/alarms/alarm';
 import { NEVER_RINGS_MESSAGE } from '@/domain/alarms/alarmValidation';
 import { describeSchedule } from '@/domain/alarms/describeSchedule';
 import { findNextOccurrence } from '@/domain/alarms/recurrence';
@@ -59,7 +59,7 @@ export function RestoreAlarms({ alarms, onChange }: RestoreAlarmsProps): ReactNo
         <Notice
           icon={BellOff}
           hue="warning"
-          title={`Up to ${MAX_ENABLED_ALARM_COUNT} alarms can be on at once`}
+          title={ALARM_LIMIT_MESSAGE}
           message={`Tidemark has switched off ${formatCount(overLimitCount, 'alarm')} from this backup to stay within that.`}
         />
       )}

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { MAX_ENABLED_ALARM_COUNT } from '@/domain/alarms/alarm';
+import { ALARM_LIMIT_MESSAGE, MAX_ENABLED_ALARM_COUNT } from '@/domain/alarms/alarm';
 import type { AlarmChanges } from '@/domain/backup/merge';
 import { ValidationError } from '@/domain/validationError';
 import { useAction } from '@/hooks/useAction';
@@ -79,7 +79,7 @@ export function useRestore(): RestoreControls {
     if (preview === null) return;
     const alarms = switchAddedAlarm(preview.alarms, id, enabled);
     if (alarms.enabledCount <= MAX_ENABLED_ALARM_COUNT) setPreview({ ...preview, alarms });
-    else showToast('error', `Up to ${MAX_ENABLED_ALARM_COUNT} alarms can be on at once.`);
+    else showToast('error', ALARM_LIMIT_MESSAGE);
   }
 
   return {

@@ -65,7 +65,9 @@ export function FilesCard(props: FilesCardProps): ReactNode {
           onPress={onToggleAll}
           className="max-w-1/2 flex-row items-center gap-2"
         >
-          <Text className="shrink font-medium text-sm">Select all</Text>
+          <Text maxFontSizeMultiplier={1.1} className="shrink font-medium text-sm">
+            Select all
+          </Text>
           <SelectionMark shape="checkbox" isSelected={isAllSelected} />
         </Touchable>
       </CardHeader>

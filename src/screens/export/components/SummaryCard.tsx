@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { HeroBackground } from '@/components/HeroBackground';
 import { Text } from '@/components/Text';
-import { findDayRangeError, formatDayRange } from '@/domain/export/exportRange';
+import { findDayRangeError, formatExportRange } from '@/domain/export/exportRange';
 import type { ScaleType } from '@/domain/scales/scaleType';
 import { formatCount, formatEntryCount } from '@/domain/text/count';
 import type { DayRange, EpochDay } from '@/domain/time/localTime';
@@ -26,7 +26,7 @@ function describeRequest(
   }
   if (scaleTypes.length === 0) return ['No files', 'Tick at least one below'];
   const entryCount = scaleTypes.reduce((sum, scaleType) => sum + entryCounts[scaleType], 0);
-  const dates = dayRange === undefined ? 'all dates' : formatDayRange(dayRange, today);
+  const dates = dayRange === undefined ? 'all dates' : formatExportRange(dayRange, today);
   return [formatEntryCount(entryCount), `${formatCount(scaleTypes.length, 'CSV file')}, ${dates}`];
 }
 

@@ -43,7 +43,7 @@ export function HistoryRow({ item }: { item: HistoryItem }): ReactNode {
           <Text variant="caption" className="flex-1 font-medium">
             {SCALES[value.scaleType].label}
           </Text>
-          <Text variant="caption" className="tabular-nums">
+          <Text variant="caption" className="shrink-0 tabular-nums">
             {formatTime(getTakenLocalMs(measurement), uses24HourClock)}
           </Text>
         </View>

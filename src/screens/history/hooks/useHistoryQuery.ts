@@ -11,6 +11,7 @@ import type {
   MeasurementPage,
   PageCursor,
 } from '@/domain/measurements/measurement';
+import { HOUR_MS } from '@/domain/time/duration';
 import { useServices } from '@/hooks/useServices';
 
 function selectItems({ pages }: InfiniteData<MeasurementPage>): HistoryItem[] {
@@ -25,6 +26,8 @@ export function useHistoryQuery(filter: MeasurementFilter): UseInfiniteQueryResu
     initialPageParam: null as PageCursor | null,
     getNextPageParam: (page) => page.nextCursor,
     select: selectItems,
+    // The default would drop the loaded pages, and so the scroll position, after 5 unfocused minutes.
+    gcTime: filter.noteQuery ? HOUR_MS : Infinity,
     subscribed: useIsFocused(),
     placeholderData: keepPreviousData,
   });

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import type { AlarmWithStatus } from '../useAlarmStatuses';
+import type { AlarmWithStatus } from '../hooks/useAlarmStatuses';
 import { AlarmStatusLine } from './AlarmStatusLine';
 import { Card } from '@/components/Card';
 import { Text } from '@/components/Text';

@@ -24,19 +24,26 @@ function describeStatus(status: AlarmStatus, localTime: LocalTime): StatusDispla
     const detail = 'All of its times fall in quiet hours or on quiet days.';
     return { icon: BellOff, color: 'warning', text: 'Off: it would never ring', detail };
   }
-  const next = `Next: ${formatInstant(status.nextFireAt, localTime)}`;
+  const nextTime = formatInstant(status.nextFireAt, localTime);
+  const next = `Next: ${nextTime}`;
+  const missed = `Would ring: ${nextTime}`;
   switch (status.type) {
     case 'ringing':
       return { icon: Bell, color: 'accent', text: next };
     case 'limited': {
       const until = formatInstant(status.scheduledUntil, localTime);
-      const detail = `Covered until ${until}. Opening Tidemark extends this.`;
+      const detail = `Covered until ${until}. It stops then, unless you open Tidemark first.`;
       return { icon: Bell, color: 'accent', text: next, detail };
     }
     case 'notNotifying':
-      return { icon: BellOff, color: 'warning', text: 'Not notifying', detail: next };
+      return { icon: BellOff, color: 'warning', text: 'Not notifying', detail: missed };
     case 'notScheduled':
-      return { icon: TriangleAlert, color: 'danger', text: 'Couldn’t be scheduled', detail: next };
+      return {
+        icon: TriangleAlert,
+        color: 'danger',
+        text: 'Couldn’t be scheduled',
+        detail: missed,
+      };
   }
 }
 

@@ -2,13 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import type { AlarmWithStatus } from '../useAlarmStatuses';
+import type { AlarmWithStatus } from '../hooks/useAlarmStatuses';
 import { Button } from '@/components/Button';
 import { HeroBackground } from '@/components/HeroBackground';
 import { Text } from '@/components/Text';
-import { getAlarmTitle, type Alarm } from '@/domain/alarms/alarm';
+import type { Alarm } from '@/domain/alarms/alarm';
+import { SCALES } from '@/domain/scales/scales';
 import { getEpochDay } from '@/domain/time/localTime';
-import { formatDay, formatDuration, formatTime } from '@/domain/time/timeFormat';
+import { formatDay, formatDuration, formatTime, NO_BREAK_SPACE } from '@/domain/time/timeFormat';
 import { toLocalMs } from '@/domain/time/timeZone';
 import { useLocalTime } from '@/hooks/useLocalTime';
 
@@ -31,6 +32,8 @@ function findNextPrompt(alarmStatuses: AlarmWithStatus[]): NextPrompt | undefine
 function NextPromptText({ alarm, fireAt }: NextPrompt): ReactNode {
   const { nowEpochMs, timeZone, today, uses24HourClock } = useLocalTime();
   const localMs = toLocalMs(fireAt, timeZone);
+  const subject = alarm.name ?? alarm.scaleTypes.map((type) => SCALES[type].label).join(', ');
+  const countdown = `in ${formatDuration(fireAt - nowEpochMs)}`.replaceAll(' ', NO_BREAK_SPACE);
   return (
     <>
       <Text variant="caption" className="font-medium text-on-hero-muted">
@@ -39,8 +42,8 @@ function NextPromptText({ alarm, fireAt }: NextPrompt): ReactNode {
       <Text variant="display" className="text-on-hero">
         {formatTime(localMs, uses24HourClock)}
       </Text>
-      <Text className="font-medium text-on-hero">
-        {`${getAlarmTitle(alarm)}, in ${formatDuration(fireAt - nowEpochMs)}`}
+      <Text numberOfLines={3} className="font-medium text-on-hero">
+        {`${subject}, ${countdown}`}
       </Text>
     </>
   );

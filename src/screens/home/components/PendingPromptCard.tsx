@@ -4,26 +4,25 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Card, CardHeader } from '@/components/Card';
+import { ScaleTags } from '@/components/scales/ScaleTags';
 import { getAlarmTitle, type Alarm } from '@/domain/alarms/alarm';
 import { formatInstant } from '@/domain/time/timeFormat';
-import { useAction } from '@/hooks/useAction';
 import { useLocalTime } from '@/hooks/useLocalTime';
-import { useServices } from '@/hooks/useServices';
 import { toSessionParams } from '@/navigation/routes';
 
 interface PendingPromptCardProps {
   alarm: Alarm;
   promptedAt: number;
+  onDismiss: () => void;
 }
 
-export function PendingPromptCard({ alarm, promptedAt }: PendingPromptCardProps): ReactNode {
+export function PendingPromptCard({
+  alarm,
+  promptedAt,
+  onDismiss,
+}: PendingPromptCardProps): ReactNode {
   const navigation = useNavigation();
-  const { alarms } = useServices();
   const title = getAlarmTitle(alarm);
-  const dismiss = useAction(
-    () => alarms.dismissPrompt(alarm.id, promptedAt),
-    'The prompt couldn’t be dismissed. Please try again.',
-  );
   return (
     <Card className="border border-accent">
       <CardHeader
@@ -31,6 +30,7 @@ export function PendingPromptCard({ alarm, promptedAt }: PendingPromptCardProps)
         title={title}
         caption={`Waiting · ${formatInstant(promptedAt, useLocalTime())}`}
       />
+      <ScaleTags scaleTypes={alarm.scaleTypes} />
       <View className="flex-row flex-wrap gap-2">
         <Button
           label="Dismiss"
@@ -38,7 +38,7 @@ export function PendingPromptCard({ alarm, promptedAt }: PendingPromptCardProps)
           variant="secondary"
           size="small"
           className="grow"
-          onPress={dismiss.run}
+          onPress={onDismiss}
         />
         <Button
           label="Answer"

@@ -5,33 +5,56 @@ import { IconBadge } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { SCALE_APPEARANCE } from '@/components/scales/scaleAppearance';
+import type { ScaleType } from '@/domain/scales/scaleType';
 import { SCALES } from '@/domain/scales/scales';
 import { useFrequentScaleTypes } from '@/hooks/useFrequentScaleTypes';
+import { useFrequentUnitLabels } from '@/hooks/useFrequentUnitLabels';
 
 const TILE_COUNT = 3;
 
-/** Shortcuts to the most used scales. They are absent until the diary has an entry. */
-export function QuickTiles(): ReactNode {
+function QuickTile({
+  scaleType,
+  unitLabel,
+}: {
+  scaleType: ScaleType;
+  unitLabel?: string;
+}): ReactNode {
   const navigation = useNavigation();
+  const title = unitLabel ?? SCALES[scaleType].label;
+  return (
+    <Touchable
+      aria-label={`Record ${title}`}
+      onPress={() =>
+        navigation.navigate('Session', { scaleTypes: [scaleType], prompt: null, unitLabel })
+      }
+      className="flex-1 items-center gap-2 rounded-3xl bg-surface px-1.5 py-3.5 shadow-surface"
+    >
+      <IconBadge {...SCALE_APPEARANCE[scaleType]} size={44} />
+      <Text
+        variant="footnote"
+        numberOfLines={2}
+        maxFontSizeMultiplier={1.2}
+        className="text-center font-semibold text-foreground xs:text-[13px]"
+      >
+        {title}
+      </Text>
+    </Touchable>
+  );
+}
+
+/** Shortcuts to the most used scales. The units tile stands for the most used label. */
+export function QuickTiles(): ReactNode {
   const scaleTypes = useFrequentScaleTypes() ?? [];
+  const [unitLabel] = useFrequentUnitLabels();
   if (scaleTypes.length === 0) return null;
   return (
     <View className="flex-row gap-2.5">
       {scaleTypes.slice(0, TILE_COUNT).map((scaleType) => (
-        <Touchable
+        <QuickTile
           key={scaleType}
-          aria-label={`Record ${SCALES[scaleType].label}`}
-          onPress={() => navigation.navigate('Session', { scaleTypes: [scaleType], prompt: null })}
-          className="flex-1 items-center gap-2 rounded-3xl bg-surface px-1.5 py-3.5 shadow-surface"
-        >
-          <IconBadge {...SCALE_APPEARANCE[scaleType]} size={44} />
-          <Text
-            variant="footnote"
-            className="text-center font-semibold text-foreground xs:text-[13px]"
-          >
-            {SCALES[scaleType].label}
-          </Text>
-        </Touchable>
+          scaleType={scaleType}
+          unitLabel={scaleType === 'units' ? unitLabel : undefined}
+        />
       ))}
     </View>
   );

@@ -2,7 +2,7 @@ import BellOff from 'lucide-react-native/icons/bell-off';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
-import type { AlarmWithStatus } from '../useAlarmStatuses';
+import type { AlarmWithStatus } from '../hooks/useAlarmStatuses';
 import { Notice } from '@/components/Notice';
 import { useNotificationPermission } from '@/hooks/useNotificationPermission';
 import { useServices } from '@/hooks/useServices';
@@ -29,12 +29,12 @@ export function SchedulerNotice({
       />
     );
   }
-  if (statusTypes.includes('notScheduled') || (hasSyncFailed && alarmStatuses.length > 0)) {
+  if (statusTypes.includes('notScheduled') || hasSyncFailed) {
     return (
       <Notice
         icon={TriangleAlert}
         hue="danger"
-        title="Some alarms may not ring"
+        title="Alarms may not ring as set"
         message="Your phone didn’t accept the latest schedule. Tidemark tries again each time you open it."
         action={{ label: 'Try again now', onPress: () => void scheduler.syncNotifications() }}
       />

@@ -1,5 +1,6 @@
+import { cn } from 'heroui-native/utils';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { IconBadge } from '@/components/Icon';
 import { SelectionMark } from '@/components/SelectionMark';
 import { Text } from '@/components/Text';
@@ -18,6 +19,7 @@ interface ScaleTileProps {
 export function ScaleTile({ scaleType, isSelected, onPress }: ScaleTileProps): ReactNode {
   const { icon, hue } = SCALE_APPEARANCE[scaleType];
   const { label, description } = SCALES[scaleType];
+  const hasLargeText = useWindowDimensions().fontScale > 1.3;
   return (
     <Touchable
       role="checkbox"
@@ -25,7 +27,10 @@ export function ScaleTile({ scaleType, isSelected, onPress }: ScaleTileProps): R
       aria-label={label}
       accessibilityHint={description}
       onPress={onPress}
-      className="grow basis-2/5 gap-2.5 rounded-3xl border-2 bg-surface p-3 shadow-surface"
+      className={cn(
+        'grow gap-2.5 rounded-3xl border-2 bg-surface p-3 shadow-surface',
+        hasLargeText ? 'basis-full' : 'basis-2/5',
+      )}
       style={{ borderColor: useColor(isSelected ? hue : 'surface') }}
     >
       <View className="flex-row justify-between">

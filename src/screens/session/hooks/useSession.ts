@@ -2,7 +2,13 @@ import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { useShowDialog } from '@/components/DialogProvider';
 import { findFutureTimeError } from '@/domain/measurements/measurement';
-import { hasInput, listAnswers, parsePage, type SessionPage } from '@/domain/measurements/session';
+import {
+  getPrefill,
+  hasInput,
+  listAnswers,
+  parsePage,
+  type SessionPage,
+} from '@/domain/measurements/session';
 import { SCALES } from '@/domain/scales/scales';
 import { formatEntryCount } from '@/domain/text/count';
 import { useAction } from '@/hooks/useAction';
@@ -16,9 +22,9 @@ interface Session extends SessionState {
   page: SessionPage;
   timeError: string | null;
   isLastPage: boolean;
-  canAdvance: boolean;
+  canSubmitPage: boolean;
   /** Goes to the next page, or saves and returns to Home from the last one. */
-  advance: () => void;
+  submitPage: () => void;
   skipPage: () => void;
 }
 
@@ -27,19 +33,19 @@ function listScaleLabels(pages: SessionPage[]): string {
 }
 
 export function useSession({ navigation, route }: StackScreenProps<'Session'>): Session {
-  const { scaleTypes, prompt } = route.params;
-  const alarmName = prompt?.alarmName ?? null;
+  const { scaleTypes, prompt, unitLabel } = route.params;
+  const prefill = getPrefill(prompt?.alarmName ?? null, unitLabel);
   const { measurements, scheduler, adapters } = useServices();
   const showDialog = useShowDialog();
   const showToast = useShowToast();
-  const [store] = useState(() => createSessionStore(scaleTypes, alarmName));
+  const [store] = useState(() => createSessionStore(scaleTypes, prefill));
   const [isSaved, setIsSaved] = useState(false);
   const state = useStore(store);
   const { pages, pageIndex, takenTime } = state;
   const page = pages[pageIndex];
   if (page === undefined) throw new RangeError(`pageIndex ${pageIndex} has no session page`);
   const isLastPage = pageIndex === pages.length - 1;
-  const pagesWithInput = pages.filter((other) => hasInput(other, alarmName));
+  const pagesWithInput = pages.filter((other) => hasInput(other, prefill));
   const timeError =
     takenTime && findFutureTimeError(takenTime.takenAt, adapters.clock.getNowEpochMs());
 
@@ -68,7 +74,7 @@ export function useSession({ navigation, route }: StackScreenProps<'Session'>): 
         ...(canSave ? [{ id: 'save', label: 'Save answers', variant: 'primary' } as const] : []),
         { id: 'discard', label: 'Discard answers', variant: 'danger' },
       ],
-      cancelLabel: 'Keep going',
+      cancelLabel: 'Stay here',
     });
     if (choice === 'save') finish.run();
     return choice === 'discard';
@@ -78,23 +84,23 @@ export function useSession({ navigation, route }: StackScreenProps<'Session'>): 
     if (isSaved) navigation.popTo('Tabs', { screen: 'Home' });
   }, [isSaved, navigation]);
 
-  function advance(): void {
+  function submitPage(): void {
     if (isLastPage) finish.run();
     else state.setPageIndex(pageIndex + 1);
   }
 
   async function skipPage(skippedPage: SessionPage): Promise<void> {
-    if (hasInput(skippedPage, alarmName)) {
+    if (hasInput(skippedPage, prefill)) {
       const choice = await showDialog({
         title: 'Skip this page?',
         message: 'What you entered on it won’t be saved.',
         actions: [{ id: 'skip', label: 'Skip page', variant: 'danger' }],
-        cancelLabel: 'Keep going',
+        cancelLabel: 'Stay here',
       });
       if (choice === null) return;
       state.resetPage();
     }
-    advance();
+    submitPage();
   }
 
   return {
@@ -102,8 +108,8 @@ export function useSession({ navigation, route }: StackScreenProps<'Session'>): 
     page,
     timeError,
     isLastPage,
-    canAdvance: parsePage(page) !== null && timeError === null,
-    advance,
+    canSubmitPage: parsePage(page) !== null && timeError === null,
+    submitPage,
     skipPage: () => void skipPage(page),
   };
 }

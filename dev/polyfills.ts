@@ -1,0 +1,4 @@
+import { AccessibilityInfo } from 'react-native';
+
+// react-native-web has only the variant without options.
+AccessibilityInfo.announceForAccessibilityWithOptions = AccessibilityInfo.announceForAccessibility;

@@ -15,7 +15,7 @@ export const FAULT_LABELS = {
 
 /** Runs before the app mounts after a reload, while nothing else uses the database. */
 export type DiaryCommand =
-  { type: 'reset' } | { type: 'sample' } | { type: 'large'; entryCount: number };
+  { type: 'reset' } | { type: 'sample' } | { type: 'large'; measurementCount: number };
 
 interface PreviewState {
   clockOffsetMs: number;

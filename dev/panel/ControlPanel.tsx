@@ -112,9 +112,12 @@ export function ControlPanel(): ReactNode {
         <p>These replace the preview’s diary:</p>
         <button onClick={() => requestCommand({ type: 'sample' })}>Load sample diary</button>
         <section>
-          {[1000, 100_000].map((entryCount) => (
-            <button key={entryCount} onClick={() => requestCommand({ type: 'large', entryCount })}>
-              {entryCount.toLocaleString('en')} entries
+          {[1000, 100_000].map((measurementCount) => (
+            <button
+              key={measurementCount}
+              onClick={() => requestCommand({ type: 'large', measurementCount })}
+            >
+              {measurementCount.toLocaleString('en')} entries
             </button>
           ))}
         </section>

@@ -6,18 +6,20 @@ const MAX_BANNER_COUNT = 2;
 
 /** Delivers notifications in real time, and shows the latest ones in the tray. */
 export function NotificationBanners(): ReactNode {
-  const [tray, setTray] = useState(previewNotifier.tray);
+  const [deliveredNotifications, setDeliveredNotifications] = useState(
+    previewNotifier.deliveredNotifications,
+  );
   useEffect(() => {
     const timer = setInterval(() => {
       previewNotifier.deliverDue();
-      setTray(previewNotifier.tray);
+      setDeliveredNotifications(previewNotifier.deliveredNotifications);
     }, POLL_INTERVAL_MS);
     return () => clearInterval(timer);
   }, []);
 
   return (
     <div className="preview-banners">
-      {tray.slice(-MAX_BANNER_COUNT).map(({ requestId, title, body }) => (
+      {deliveredNotifications.slice(-MAX_BANNER_COUNT).map(({ requestId, title, body }) => (
         <div key={requestId} className="preview-banner">
           <button
             aria-label={`Notification: ${title}`}

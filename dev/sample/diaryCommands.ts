@@ -26,7 +26,7 @@ export async function runPendingCommand(database: Database): Promise<void> {
   const diary =
     command.type === 'sample'
       ? generateSampleDiary(time)
-      : generateLargeDiary(command.entryCount, time);
+      : generateLargeDiary(command.measurementCount, time);
   await insertDiary(await createConnection(database), diary);
   usePreviewStore.setState({ pendingCommand: null, permission: 'granted' });
 }

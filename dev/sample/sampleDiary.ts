@@ -75,7 +75,11 @@ export function generateSampleDiary({ nowEpochMs, timeZone }: TimeOptions): Diar
   const startDate = toIsoDate(getEpochDay(toLocalMs(startEpochMs, timeZone)));
   const alarms = createAlarms(startDate, startEpochMs);
 
-  function createEntry(scaleType: ScaleType, epochMs: number, alarm: Alarm | null): Measurement {
+  function createMeasurement(
+    scaleType: ScaleType,
+    epochMs: number,
+    alarm: Alarm | null,
+  ): Measurement {
     const dayIndex = (epochMs - startEpochMs) / DAY_MS;
     const wellness = 0.32 + (0.38 * dayIndex) / DAY_COUNT + 0.12 * Math.sin(dayIndex / 2.6);
     const takenAt = epochMs + 2 * MINUTE_MS;
@@ -96,26 +100,28 @@ export function generateSampleDiary({ nowEpochMs, timeZone }: TimeOptions): Diar
   const prompted = alarms.flatMap((alarm) =>
     listOccurrences(alarm, searchOptions)
       .filter((epochMs) => epochMs < nowEpochMs && random() < ANSWER_RATE)
-      .flatMap((epochMs) => alarm.scaleTypes.map((type) => createEntry(type, epochMs, alarm))),
+      .flatMap((epochMs) =>
+        alarm.scaleTypes.map((type) => createMeasurement(type, epochMs, alarm)),
+      ),
   );
   const morningTimes = prompted.filter(({ value }) => value.scaleType === 'sleep');
   const manual = morningTimes.flatMap(({ takenAt }) => [
-    createEntry('bristol', takenAt + Math.round(random() * HOUR_MS), null),
-    ...(random() < 0.3 ? [createEntry('pain4', takenAt + 7 * HOUR_MS, null)] : []),
-    ...(random() < 0.3 ? [createEntry('units', takenAt + 13 * HOUR_MS, null)] : []),
+    createMeasurement('bristol', takenAt + Math.round(random() * HOUR_MS), null),
+    ...(random() < 0.3 ? [createMeasurement('pain4', takenAt + 7 * HOUR_MS, null)] : []),
+    ...(random() < 0.3 ? [createMeasurement('units', takenAt + 13 * HOUR_MS, null)] : []),
   ]);
   const measurements = [...prompted, ...manual].filter(({ takenAt }) => takenAt <= nowEpochMs);
   return { alarms, measurements };
 }
 
-/** `entryCount` manual entries of all scales, 27 a day up to now: 100,000 span ten years. */
+/** `measurementCount` manual entries of all scales, 27 a day up to now: 100,000 span ten years. */
 export function generateLargeDiary(
-  entryCount: number,
+  measurementCount: number,
   { nowEpochMs, timeZone }: TimeOptions,
 ): Diary {
-  const random = createRandom(entryCount);
-  const measurements = Array.from({ length: entryCount }, (_, index) => {
-    const takenAt = nowEpochMs - Math.round(((entryCount - index) * DAY_MS) / 27);
+  const random = createRandom(measurementCount);
+  const measurements = Array.from({ length: measurementCount }, (_, index) => {
+    const takenAt = nowEpochMs - Math.round(((measurementCount - index) * DAY_MS) / 27);
     const scaleType = SCALE_TYPES[index % SCALE_TYPES.length] ?? 'nrs11';
     const unitLabel = random() < 0.7 ? 'Coffee' : 'Wine';
     return buildMeasurement({

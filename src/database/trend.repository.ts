@@ -17,7 +17,7 @@ import type { Database } from '@/platform/database';
 
 interface BucketRow {
   bucket_index: number;
-  entry_count: number;
+  measurement_count: number;
   min_primary: number;
   avg_primary: number;
   max_primary: number;
@@ -28,7 +28,7 @@ interface BucketRow {
 
 interface DayPartRow {
   part_index: number;
-  entry_count: number;
+  measurement_count: number;
   primary_value: number;
   secondary_value: number | null;
 }
@@ -71,8 +71,8 @@ export async function selectBuckets(
       ? `SELECT count(*), sum(${primary}), ${secondary}, ${source} GROUP BY day_index`
       : `SELECT 1, ${primary}, ${secondary}, ${source}`;
   const rows = await database.selectRows<BucketRow>(
-    `WITH samples (entry_count, primary_value, secondary_value, day_index) AS (${samples})
-     SELECT day_index / ${INTEGER_PARAMETER} AS bucket_index, sum(entry_count) AS entry_count,
+    `WITH samples (measurement_count, primary_value, secondary_value, day_index) AS (${samples})
+     SELECT day_index / ${INTEGER_PARAMETER} AS bucket_index, sum(measurement_count) AS measurement_count,
        min(primary_value) AS min_primary, min(secondary_value) AS min_secondary,
        avg(primary_value) AS avg_primary, avg(secondary_value) AS avg_secondary,
        max(primary_value) AS max_primary, max(secondary_value) AS max_secondary
@@ -82,7 +82,7 @@ export async function selectBuckets(
   return rows.map((row) => ({
     firstDay: firstDay + row.bucket_index * bucketDayCount,
     lastDay: firstDay + (row.bucket_index + 1) * bucketDayCount - 1,
-    entryCount: row.entry_count,
+    measurementCount: row.measurement_count,
     min: { primary: row.min_primary, secondary: row.min_secondary },
     average: { primary: row.avg_primary, secondary: row.avg_secondary },
     max: { primary: row.max_primary, secondary: row.max_secondary },
@@ -96,7 +96,7 @@ export function selectValueCounts(
 ): Promise<ValueCount[]> {
   const { sql, parameters } = buildCondition(series, dayRange);
   return database.selectRows<ValueCount>(
-    `SELECT value, count(*) AS entryCount FROM measurements WHERE ${sql}
+    `SELECT value, count(*) AS measurementCount FROM measurements WHERE ${sql}
      GROUP BY value ORDER BY value`,
     parameters,
   );
@@ -112,20 +112,20 @@ export async function selectDayParts(
   const aggregate = series.scaleType === 'units' ? 'sum' : 'avg';
   const rows = await database.selectRows<DayPartRow>(
     `SELECT ${ELAPSED_MS_SQL} % ${DAY_MS} / ${DAY_PART_HOURS * HOUR_MS} AS part_index,
-       count(*) AS entry_count,
+       count(*) AS measurement_count,
        ${aggregate}(${primary}) AS primary_value, ${aggregate}(${secondary}) AS secondary_value
      FROM measurements WHERE ${sql} GROUP BY part_index ORDER BY part_index`,
     [dayRange.firstDay * DAY_MS, ...parameters],
   );
   return rows.map((row) => ({
     index: row.part_index,
-    entryCount: row.entry_count,
+    measurementCount: row.measurement_count,
     value: { primary: row.primary_value, secondary: row.secondary_value },
   }));
 }
 
 /** Newest first, at most MAX_BUCKET_COUNT. */
-export async function selectLatestEntries(
+export async function selectLatestMeasurements(
   database: Database,
   series: Series,
   dayRange: DayRange,

@@ -16,7 +16,7 @@ import { useColor } from '@/hooks/useColor';
 import { AlarmEditorScreen } from '@/screens/alarm/AlarmEditor.screen';
 import { RestoreScreen } from '@/screens/backup/Restore.screen';
 import { HelpScreen } from '@/screens/help/Help.screen';
-import { EntryDetailScreen } from '@/screens/history/EntryDetail.screen';
+import { MeasurementDetailScreen } from '@/screens/history/MeasurementDetail.screen';
 import { MeasureNowScreen } from '@/screens/session/MeasureNow.screen';
 import { SessionScreen } from '@/screens/session/Session.screen';
 import { TrendDetailScreen } from '@/screens/trends/TrendDetail.screen';
@@ -46,7 +46,7 @@ export function RootNavigator(): ReactNode {
         <Stack.Screen name="AlarmEditor" component={AlarmEditorScreen} />
         <Stack.Screen name="MeasureNow" component={MeasureNowScreen} />
         <Stack.Screen name="Session" component={SessionScreen} />
-        <Stack.Screen name="EntryDetail" component={EntryDetailScreen} />
+        <Stack.Screen name="MeasurementDetail" component={MeasurementDetailScreen} />
         <Stack.Screen
           name="TrendDetail"
           component={TrendDetailScreen}

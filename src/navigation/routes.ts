@@ -20,7 +20,7 @@ export type StackRoutes = {
   AlarmEditor: { alarm: Alarm | null };
   MeasureNow: undefined;
   Session: { scaleTypes: ScaleType[]; prompt: Prompt | null; unitLabel?: string };
-  EntryDetail: { measurement: Measurement };
+  MeasurementDetail: { measurement: Measurement };
   TrendDetail: { scaleType: ScaleType; unitLabel: string | null; period: Period };
   Restore: undefined;
   Help: undefined;

@@ -10,7 +10,7 @@ import type { PromptEvent } from '@/services/prompt.service';
 const INPUT_ROUTES: string[] = [
   'Session',
   'AlarmEditor',
-  'EntryDetail',
+  'MeasurementDetail',
   'Restore',
 ] satisfies (keyof StackRoutes)[];
 

@@ -5,7 +5,7 @@ import { createBackupHarness } from '@test/support/backupHarness';
 
 const NOW_EPOCH_MS = Date.parse('2027-01-11T09:00:00+01:00');
 
-function buildEntryOfAge(dayCount, overrides = {}) {
+function buildMeasurementOfAge(dayCount, overrides = {}) {
   const takenAt = NOW_EPOCH_MS - dayCount * DAY_MS;
   return buildMeasurement({ takenAt, createdAt: takenAt, updatedAt: takenAt, ...overrides });
 }
@@ -54,12 +54,17 @@ describe('createBackup', () => {
 describe('isReminderDue', () => {
   test.each([
     ['an empty diary', [], null, false],
-    ['an entry of 29 days', [buildEntryOfAge(29)], null, false],
-    ['an entry of 30 days', [buildEntryOfAge(30)], null, true],
-    ['an entry backdated today', [buildEntryOfAge(90, { createdAt: NOW_EPOCH_MS })], null, false],
-    ['an old backup of every entry', [buildEntryOfAge(90)], 80, false],
-    ['a recent entry after an old backup', [buildEntryOfAge(2)], 80, false],
-    ['an old entry after the backup', [buildEntryOfAge(40)], 80, true],
+    ['an entry of 29 days', [buildMeasurementOfAge(29)], null, false],
+    ['an entry of 30 days', [buildMeasurementOfAge(30)], null, true],
+    [
+      'an entry backdated today',
+      [buildMeasurementOfAge(90, { createdAt: NOW_EPOCH_MS })],
+      null,
+      false,
+    ],
+    ['an old backup of every entry', [buildMeasurementOfAge(90)], 80, false],
+    ['a recent entry after an old backup', [buildMeasurementOfAge(2)], 80, false],
+    ['an old entry after the backup', [buildMeasurementOfAge(40)], 80, true],
   ])('with %s', async (_, measurements, backupAgeDays, expected) => {
     const { backups, settings } = await createBackupHarness({ measurements });
     settings.updateSettings({
@@ -72,7 +77,9 @@ describe('isReminderDue', () => {
     [29, false],
     [30, true],
   ])('%i days after a dismissal is %s', async (dayCount, expected) => {
-    const { backups, clock } = await createBackupHarness({ measurements: [buildEntryOfAge(40)] });
+    const { backups, clock } = await createBackupHarness({
+      measurements: [buildMeasurementOfAge(40)],
+    });
     backups.dismissReminder();
     clock.nowEpochMs += dayCount * DAY_MS;
     expect(await backups.isReminderDue()).toBe(expected);

@@ -79,7 +79,10 @@ describe("a day range includes both end days by each entry's local date", () => 
 
   test('in the counts', async () => {
     const { services } = await createExportHarness({ measurements });
-    expect(await services.exporter.countEntries(dayRange)).toMatchObject({ nrs11: 2, sleep: 0 });
+    expect(await services.exporter.countMeasurements(dayRange)).toMatchObject({
+      nrs11: 2,
+      sleep: 0,
+    });
   });
 
   test('and the subject gives the local dates of the rows if there is no range', async () => {
@@ -148,10 +151,10 @@ test('shares several files as one zip with the content of the mail attachments',
   await runExport('shareFiles');
 
   expect(shareFile.mock.calls).toEqual([[expect.stringMatching(/_2027-01-11\.zip$/), 'zip']]);
-  const entries = unzipSync(await phone.fileStore.readUri(phone.shareSheet.sharedUris[0]));
-  expect(Object.keys(entries)).toEqual(['measure_nrs11.csv', 'measure_sleep.csv']);
+  const bytesByName = unzipSync(await phone.fileStore.readUri(phone.shareSheet.sharedUris[0]));
+  expect(Object.keys(bytesByName)).toEqual(['measure_nrs11.csv', 'measure_sleep.csv']);
   for (const uri of phone.mailer.drafts[0].attachmentUris) {
     const expected = strFromU8(await phone.fileStore.readUri(uri));
-    expect(strFromU8(entries[uri.split('/').at(-1)])).toBe(expected);
+    expect(strFromU8(bytesByName[uri.split('/').at(-1)])).toBe(expected);
   }
 });

@@ -2,7 +2,7 @@ import { writeCsvFiles, type CsvFile, type ExportRequest } from './exportFiles';
 import { ExportAbortedError, type ExportControls } from './exportProgress';
 import { writeZipFile } from './exportZip';
 import type { ServiceContext } from './serviceContext';
-import { selectEntryCounts } from '@/database/export.repository';
+import { selectMeasurementCounts } from '@/database/export.repository';
 import { createMailText } from '@/domain/export/exportMail';
 import { findDayRangeError } from '@/domain/export/exportRange';
 import type { ScaleType } from '@/domain/scales/scaleType';
@@ -17,7 +17,7 @@ export type ExportOutcome = 'prepared' | 'cancelled' | 'noMailApp' | 'shareFaile
 
 /** An export rejects on an invalid request, and on a read or write error other than a full disk. */
 export interface ExportService {
-  countEntries(dayRange?: DayRange): Promise<Record<ScaleType, number>>;
+  countMeasurements(dayRange?: DayRange): Promise<Record<ScaleType, number>>;
   sendByEmail(request: ExportRequest, controls: ExportControls): Promise<ExportOutcome>;
   /** Shares the one CSV file, or one zip of several. */
   shareFiles(request: ExportRequest, controls: ExportControls): Promise<ExportOutcome>;
@@ -70,8 +70,8 @@ export function createExportService(context: ServiceContext): ExportService {
   }
 
   return {
-    countEntries: (dayRange) =>
-      connection.runQuery((database) => selectEntryCounts(database, dayRange)),
+    countMeasurements: (dayRange) =>
+      connection.runQuery((database) => selectMeasurementCounts(database, dayRange)),
 
     async sendByEmail(request, controls) {
       if (!(await mailer.isAvailable().catch(() => false))) return 'noMailApp';

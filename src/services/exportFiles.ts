@@ -1,7 +1,7 @@
 import { reportProgress, type ExportControls } from './exportProgress';
 import type { ServiceContext } from './serviceContext';
 import { selectAlarms } from '@/database/alarm.repository';
-import { selectEntryCounts } from '@/database/export.repository';
+import { selectMeasurementCounts } from '@/database/export.repository';
 import { selectMeasurementPage } from '@/database/measurement.repository';
 import { formatCsv, type CsvFormat } from '@/domain/export/csv';
 import type { FileSummary } from '@/domain/export/exportMail';
@@ -34,10 +34,13 @@ export async function writeCsvFiles(
   directory: string,
   controls: ExportControls,
 ): Promise<CsvFile[]> {
-  const entryCounts = await connection.runQuery((database) =>
-    selectEntryCounts(database, dayRange),
+  const measurementCounts = await connection.runQuery((database) =>
+    selectMeasurementCounts(database, dayRange),
   );
-  const totalRowCount = scaleTypes.reduce((sum, scaleType) => sum + entryCounts[scaleType], 0);
+  const totalRowCount = scaleTypes.reduce(
+    (sum, scaleType) => sum + measurementCounts[scaleType],
+    0,
+  );
   let writtenRowCount = 0;
 
   async function writeCsvFile(database: Database, scaleType: ScaleType): Promise<CsvFile> {
@@ -73,7 +76,7 @@ export async function writeCsvFiles(
   }
 
   const files: CsvFile[] = [];
-  for (const scaleType of scaleTypes.filter((type) => entryCounts[type] > 0)) {
+  for (const scaleType of scaleTypes.filter((type) => measurementCounts[type] > 0)) {
     // One task for the whole file: an edit between two pages could repeat or omit a row.
     files.push(await connection.runQuery((database) => writeCsvFile(database, scaleType)));
   }

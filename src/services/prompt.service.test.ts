@@ -15,7 +15,7 @@ beforeEach(async () => {
 });
 
 async function tapNotification(index = 0) {
-  phone.notifier.tap(phone.notifier.tray[index].requestId);
+  phone.notifier.tap(phone.notifier.deliveredNotifications[index].requestId);
   await flushPromises();
 }
 
@@ -83,7 +83,7 @@ describe.each([
 
     await dismissPendingPrompt(id);
 
-    expect(phone.notifier.tray).toEqual([]);
+    expect(phone.notifier.deliveredNotifications).toEqual([]);
   });
 
   test('a dismissed prompt does not return from a tray that failed to clear', async () => {
@@ -123,7 +123,7 @@ describe.each([
     await phone.saveAlarm({ ...alarm, name: 'Tea' }, id);
 
     expect(await phone.getPendingTime(id)).toBeNull();
-    expect(phone.notifier.tray).toEqual([]);
+    expect(phone.notifier.deliveredNotifications).toEqual([]);
   });
 
   test('of several missed prompts, only the latest is pending and in the tray', async () => {
@@ -133,7 +133,7 @@ describe.each([
     await phone.launchApp();
 
     expect(await phone.getPendingTime(id)).toBe('2027-01-21T08:00');
-    expect(phone.notifier.tray).toMatchObject([
+    expect(phone.notifier.deliveredNotifications).toMatchObject([
       { deliveredAt: phone.toEpochMs('2027-01-21T08:00') },
     ]);
   });
@@ -141,7 +141,7 @@ describe.each([
   test('a prompt that was swiped from the tray is pending', async () => {
     phone.killApp();
     await phone.advanceTo(time);
-    phone.notifier.dismiss(phone.notifier.tray[0].requestId);
+    phone.notifier.dismiss(phone.notifier.deliveredNotifications[0].requestId);
 
     await phone.launchApp();
 

@@ -27,8 +27,8 @@ import type { PickedFile } from '@/platform/documentPicker';
 export interface RestorePreview {
   backup: Backup;
   alarms: AlarmChanges;
-  addedEntryCount: number;
-  updatedEntryCount: number;
+  addedMeasurementCount: number;
+  updatedMeasurementCount: number;
 }
 
 export interface RestoreService {
@@ -91,13 +91,13 @@ export function createRestoreService(
       const backup = await readBackup(file, time, onProgress);
       const storedAlarms = await connection.runQuery(selectAlarms);
       const alarms = mergeAlarms(storedAlarms, backup.alarms, { time, enabledById: new Map() });
-      const preview = { backup, alarms, addedEntryCount: 0, updatedEntryCount: 0 };
+      const preview = { backup, alarms, addedMeasurementCount: 0, updatedMeasurementCount: 0 };
       await forEachBatch(backup.measurements, { stage: 'comparing', onProgress }, async (batch) => {
         const { added, updated } = await connection.runQuery((database) =>
           findMeasurementChanges(database, batch, [...storedAlarms, ...alarms.added]),
         );
-        preview.addedEntryCount += added.length;
-        preview.updatedEntryCount += updated.length;
+        preview.addedMeasurementCount += added.length;
+        preview.updatedMeasurementCount += updated.length;
       });
       return preview;
     },

@@ -148,12 +148,14 @@ describe.each(['ios', 'android'])('on %s', (platform) => {
     ])('%s an alarm leaves nothing scheduled or delivered', async (_name, removeAlarm) => {
       const id = await phone.saveAlarm(alarm);
       await phone.advanceTo(`${firstDate}T08:00`);
-      expect(phone.notifier.tray).toHaveLength(1);
+      expect(phone.notifier.deliveredNotifications).toHaveLength(1);
 
       await removeAlarm(id);
       await flushPromises();
 
-      expect([...phone.notifier.requests.keys(), ...phone.notifier.tray]).toEqual([]);
+      expect([...phone.notifier.requests.keys(), ...phone.notifier.deliveredNotifications]).toEqual(
+        [],
+      );
     });
   });
 
@@ -174,7 +176,7 @@ describe.each(['ios', 'android'])('on %s', (platform) => {
 
     await phone.advanceTo('2027-01-11T09:00:05');
 
-    expect(phone.notifier.tray).toMatchObject([{ title: 'Test notification' }]);
+    expect(phone.notifier.deliveredNotifications).toMatchObject([{ title: 'Test notification' }]);
   });
 });
 

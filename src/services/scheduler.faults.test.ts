@@ -134,14 +134,16 @@ test("clearing yesterday's notification spares today's, delivered during the syn
   await phone.advanceTo('2027-01-12T09:00');
   phone.setClock('2027-01-13T08:00');
   jest.spyOn(phone.notifier, 'listDelivered').mockImplementationOnce(async () => {
-    const { tray } = phone.notifier;
+    const { deliveredNotifications } = phone.notifier;
     phone.notifier.deliverDue();
-    return tray;
+    return deliveredNotifications;
   });
 
   await phone.foregroundApp();
 
-  expect(phone.notifier.tray).toMatchObject([{ deliveredAt: phone.clock.nowEpochMs }]);
+  expect(phone.notifier.deliveredNotifications).toMatchObject([
+    { deliveredAt: phone.clock.nowEpochMs },
+  ]);
 });
 
 test('a date trigger that fires early is not submitted again', async () => {

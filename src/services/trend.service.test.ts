@@ -11,7 +11,7 @@ import { buildMeasurement } from '@test/fakes/records';
 
 const TODAY = fromCalendarDate({ year: 2027, month: 1, day: 11 });
 
-function buildEntry(value, daysAgo = 0, hour = 8, utcOffsetMinutes = 60) {
+function buildPastMeasurement(value, daysAgo = 0, hour = 8, utcOffsetMinutes = 60) {
   const takenAt = (TODAY - daysAgo) * DAY_MS + hour * HOUR_MS - utcOffsetMinutes * MINUTE_MS;
   return buildMeasurement({ value, takenAt, utcOffsetMinutes });
 }
@@ -41,7 +41,10 @@ function listAverages(buckets) {
 }
 
 test('a day without entries has no bucket, and a recorded zero has one', async () => {
-  const trend = await findDetail([buildEntry(buildPain(0), 2), buildEntry(buildPain(6))]);
+  const trend = await findDetail([
+    buildPastMeasurement(buildPain(0), 2),
+    buildPastMeasurement(buildPain(6)),
+  ]);
 
   expect(listAverages(trend.buckets)).toEqual([
     [2, 0],
@@ -50,14 +53,14 @@ test('a day without entries has no bucket, and a recorded zero has one', async (
 });
 
 test('the period before ends on the day before the period starts', async () => {
-  const entries = [
+  const measurements = [
     [1, 6],
     [3, 7],
     [5, 13],
     [10, 14],
-  ].map(([value, daysAgo]) => buildEntry(buildPain(value), daysAgo));
+  ].map(([value, daysAgo]) => buildPastMeasurement(buildPain(value), daysAgo));
 
-  const trend = await findDetail(entries);
+  const trend = await findDetail(measurements);
 
   expect(trend.statistics?.average.primary).toBe(1);
   expect(trend.previousStatistics?.average.primary).toBe(4);
@@ -65,10 +68,10 @@ test('the period before ends on the day before the period starts', async () => {
 
 test('units are totalled by day, separately for each label', async () => {
   const trends = await listTrends([
-    buildEntry(buildUnits(2, 'Coffee'), 1),
-    buildEntry(buildUnits(1, 'Coffee'), 1),
-    buildEntry(buildUnits(5, 'Coffee'), 3),
-    buildEntry(buildUnits(20, 'Cigarettes')),
+    buildPastMeasurement(buildUnits(2, 'Coffee'), 1),
+    buildPastMeasurement(buildUnits(1, 'Coffee'), 1),
+    buildPastMeasurement(buildUnits(5, 'Coffee'), 3),
+    buildPastMeasurement(buildUnits(20, 'Cigarettes')),
   ]);
 
   expect(
@@ -86,12 +89,12 @@ test.each([
   ['ΚΑΦΈΣ', 'Καφές'],
 ])('the labels %s and %s are one series, named by the later one', async (earlier, later) => {
   const trends = await listTrends([
-    buildEntry(buildUnits(1, earlier), 1),
-    buildEntry(buildUnits(3, later)),
+    buildPastMeasurement(buildUnits(1, earlier), 1),
+    buildPastMeasurement(buildUnits(3, later)),
   ]);
 
   expect(trends).toMatchObject([
-    { series: { unitLabel: later, firstDay: TODAY - 1 }, statistics: { entryCount: 2 } },
+    { series: { unitLabel: later, firstDay: TODAY - 1 }, statistics: { measurementCount: 2 } },
   ]);
 });
 
@@ -99,46 +102,54 @@ test('a label that looks like SQL stays text', async () => {
   const label = `') OR 1=1 --%?`;
 
   const trend = await findDetail([
-    buildEntry(buildUnits(1, label)),
-    buildEntry(buildUnits(9, 'Tea')),
+    buildPastMeasurement(buildUnits(1, label)),
+    buildPastMeasurement(buildUnits(9, 'Tea')),
   ]);
 
   expect(trend.statistics?.max.primary).toBe(1);
 });
 
 test('unlabelled units are returned singly, with no totals to draw', async () => {
-  const entries = [buildEntry(buildUnits(2, null), 0, 9), buildEntry(buildUnits(7, null), 0, 8)];
+  const measurements = [
+    buildPastMeasurement(buildUnits(2, null), 0, 9),
+    buildPastMeasurement(buildUnits(7, null), 0, 8),
+  ];
 
-  expect(await findDetail(entries)).toMatchObject({ entries, buckets: [], days: [], dayParts: [] });
+  expect(await findDetail(measurements)).toMatchObject({
+    measurements,
+    buckets: [],
+    days: [],
+    dayParts: [],
+  });
 });
 
 test('a series that is older than the period shows the period of its last entry', async () => {
-  const [trend] = await listTrends([buildEntry(buildPain(3), 400)]);
+  const [trend] = await listTrends([buildPastMeasurement(buildPain(3), 400)]);
 
   expect(trend).toMatchObject({
     timeline: { lastDay: TODAY - 400 },
-    statistics: { entryCount: 1 },
+    statistics: { measurementCount: 1 },
   });
 });
 
 test('an entry dated tomorrow by a zone further east is in the current period', async () => {
   const trend = await findDetail([
-    buildEntry(buildPain(2), -1, 1, 13 * 60),
-    buildEntry(buildPain(4)),
+    buildPastMeasurement(buildPain(2), -1, 1, 13 * 60),
+    buildPastMeasurement(buildPain(4)),
   ]);
 
-  expect(trend.statistics?.entryCount).toBe(2);
+  expect(trend.statistics?.measurementCount).toBe(2);
 });
 
 test('blood pressure aggregates both pressures', async () => {
-  const entries = [
+  const measurements = [
     [120, 90],
     [140, 70],
   ].map(([systolic, diastolic]) =>
-    buildEntry({ scaleType: 'bp', systolic, diastolic, pulse: null }),
+    buildPastMeasurement({ scaleType: 'bp', systolic, diastolic, pulse: null }),
   );
 
-  expect((await findDetail(entries)).statistics).toMatchObject({
+  expect((await findDetail(measurements)).statistics).toMatchObject({
     min: { primary: 120, secondary: 70 },
     average: { primary: 130, secondary: 80 },
     max: { primary: 140, secondary: 90 },
@@ -146,19 +157,21 @@ test('blood pressure aggregates both pressures', async () => {
 });
 
 test('a distribution counts the entries of each value', async () => {
-  const entries = [4, 2, 4].map((value) => buildEntry({ scaleType: 'bristol', value }));
+  const measurements = [4, 2, 4].map((value) =>
+    buildPastMeasurement({ scaleType: 'bristol', value }),
+  );
 
-  expect((await findDetail(entries)).valueCounts).toEqual([
-    { value: 2, entryCount: 1 },
-    { value: 4, entryCount: 2 },
+  expect((await findDetail(measurements)).valueCounts).toEqual([
+    { value: 2, measurementCount: 1 },
+    { value: 4, measurementCount: 2 },
   ]);
 });
 
 test('the parts of the day follow the local time of each entry', async () => {
   const trend = await findDetail([
-    buildEntry(buildPain(2), 0, 6, -8 * 60),
-    buildEntry(buildPain(4), 1, 11, 9 * 60),
-    buildEntry(buildPain(9), 1, 23, 0),
+    buildPastMeasurement(buildPain(2), 0, 6, -8 * 60),
+    buildPastMeasurement(buildPain(4), 1, 11, 9 * 60),
+    buildPastMeasurement(buildPain(9), 1, 23, 0),
   ]);
 
   expect(trend.dayParts.map(({ index, value }) => [index, value.primary])).toEqual([
@@ -169,8 +182,8 @@ test('the parts of the day follow the local time of each entry', async () => {
 
 test('buckets are the same when numbers are bound as REAL, as on iOS', async () => {
   const { service, database } = await createService([
-    buildEntry(buildPain(2), 1, 8),
-    buildEntry(buildPain(4), 0, 9),
+    buildPastMeasurement(buildPain(2), 1, 8),
+    buildPastMeasurement(buildPain(4), 0, 9),
   ]);
   const findYear = () =>
     service.findTrendDetail(
@@ -191,33 +204,36 @@ test('buckets are the same when numbers are bound as REAL, as on iOS', async () 
 });
 
 test('"all" puts every entry in the bucket of its own local date, in a bounded number of buckets', async () => {
-  const entryArbitrary = fc
+  const measurementArbitrary = fc
     .tuple(
       fc.integer({ min: 0, max: 10 }),
       fc.oneof(fc.nat(3), fc.nat(25_000)),
       fc.nat(23),
       fc.integer({ min: -18 * 60, max: 18 * 60 }),
     )
-    .map(([value, ...time]) => buildEntry(buildPain(value), ...time));
-  const property = fc.asyncProperty(fc.array(entryArbitrary, { minLength: 1 }), async (entries) => {
-    const { buckets, timeline, statistics } = await findDetail(entries, 'all');
+    .map(([value, ...time]) => buildPastMeasurement(buildPain(value), ...time));
+  const property = fc.asyncProperty(
+    fc.array(measurementArbitrary, { minLength: 1 }),
+    async (measurements) => {
+      const { buckets, timeline, statistics } = await findDetail(measurements, 'all');
 
-    const days = entries.map((entry) => getEpochDay(getTakenLocalMs(entry)));
-    expect(statistics?.entryCount).toBe(entries.length);
-    expect(countBuckets(timeline)).toBeLessThanOrEqual(MAX_BUCKET_COUNT);
-    expect(buckets.map(({ entryCount }) => entryCount)).toEqual(
-      buckets.map(
-        ({ firstDay, lastDay }) => days.filter((day) => day >= firstDay && day <= lastDay).length,
-      ),
-    );
-  });
+      const days = measurements.map((measurement) => getEpochDay(getTakenLocalMs(measurement)));
+      expect(statistics?.measurementCount).toBe(measurements.length);
+      expect(countBuckets(timeline)).toBeLessThanOrEqual(MAX_BUCKET_COUNT);
+      expect(buckets.map(({ measurementCount }) => measurementCount)).toEqual(
+        buckets.map(
+          ({ firstDay, lastDay }) => days.filter((day) => day >= firstDay && day <= lastDay).length,
+        ),
+      );
+    },
+  );
   await fc.assert(property, { seed: 1, numRuns: 60 });
 });
 
 test('each query seeks in the index of its series', async () => {
   const { service, database } = await createService(
     [buildPain(1), buildUnits(1, 'Tea'), buildUnits(1, 'tea'), buildUnits(1, null)].map((value) =>
-      buildEntry(value),
+      buildPastMeasurement(value),
     ),
   );
   const { selectRows } = database;
@@ -240,12 +256,12 @@ test('each query seeks in the index of its series', async () => {
 
 test('the unfinished total of today does not lower the statistics of units', async () => {
   const trend = await findDetail([
-    buildEntry(buildUnits(4, 'Coffee'), 1),
-    buildEntry(buildUnits(1, 'Coffee')),
+    buildPastMeasurement(buildUnits(4, 'Coffee'), 1),
+    buildPastMeasurement(buildUnits(1, 'Coffee')),
   ]);
 
   expect(trend.statistics).toMatchObject({
-    entryCount: 2,
+    measurementCount: 2,
     min: { primary: 4 },
     average: { primary: 4 },
   });

@@ -2,7 +2,7 @@ import type { ServiceContext } from './serviceContext';
 import {
   selectBuckets,
   selectDayParts,
-  selectLatestEntries,
+  selectLatestMeasurements,
   selectValueCounts,
 } from '@/database/trend.repository';
 import { selectSeries } from '@/database/trendSeries.repository';
@@ -84,7 +84,8 @@ async function readTrend(
     buckets: hasBuckets ? await selectBuckets(database, series, timeline) : [],
     valueCounts:
       chartType === 'distribution' ? await selectValueCounts(database, series, timeline) : [],
-    entries: chartType === 'entries' ? await selectLatestEntries(database, series, timeline) : [],
+    measurements:
+      chartType === 'points' ? await selectLatestMeasurements(database, series, timeline) : [],
   };
 }
 

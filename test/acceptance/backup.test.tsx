@@ -8,9 +8,9 @@ const REMINDER_TITLE = 'Keep a copy of your diary';
 const OLD_EPOCH_MS = Date.parse('2027-01-11T09:00:00+01:00') - 31 * DAY_MS;
 
 const coffee = buildAlarm();
-const entry = buildMeasurement({ alarmId: coffee.id, trigger: 'alarm' });
-const oldEntry = buildMeasurement({ takenAt: OLD_EPOCH_MS, createdAt: OLD_EPOCH_MS });
-const diary = { alarms: [coffee], measurements: [entry] };
+const measurement = buildMeasurement({ alarmId: coffee.id, trigger: 'alarm' });
+const oldMeasurement = buildMeasurement({ takenAt: OLD_EPOCH_MS, createdAt: OLD_EPOCH_MS });
+const diary = { alarms: [coffee], measurements: [measurement] };
 
 async function chooseFile(phone, text = buildBackupText(diary)) {
   phone.documentPicker.offerFile(text);
@@ -30,7 +30,7 @@ describe('Back up', () => {
 
   test('writes one file and shows its date', async () => {
     const [text] = (await createBackup()).values();
-    expect(JSON.parse(text)).toMatchObject({ version: 1, measurements: [entry] });
+    expect(JSON.parse(text)).toMatchObject({ version: 1, measurements: [measurement] });
     expect(screen.getByText('Last backup: Today, 09:00')).toBeOnTheScreen();
   });
 
@@ -51,7 +51,7 @@ describe('Back up', () => {
 });
 
 test.each(['Back up now', 'Back up later'])('"%s" hides the reminder on Home', async (label) => {
-  await launchApp({ measurements: [oldEntry] });
+  await launchApp({ measurements: [oldMeasurement] });
   expect(screen.getByText(REMINDER_TITLE)).toBeOnTheScreen();
   await press(label);
   expect(screen.queryByText(REMINDER_TITLE)).toBeNull();
@@ -59,12 +59,12 @@ test.each(['Back up now', 'Back up later'])('"%s" hides the reminder on Home', a
 
 describe('Restore', () => {
   test('previews the changes and writes nothing', async () => {
-    const phone = await launchApp({ measurements: [oldEntry] });
-    const edited = { ...oldEntry, updatedAt: oldEntry.updatedAt + 1 };
-    await chooseFile(phone, buildBackupText({ ...diary, measurements: [entry, edited] }));
+    const phone = await launchApp({ measurements: [oldMeasurement] });
+    const edited = { ...oldMeasurement, updatedAt: oldMeasurement.updatedAt + 1 };
+    await chooseFile(phone, buildBackupText({ ...diary, measurements: [measurement, edited] }));
     expect(screen.getByLabelText('To add: 1 entry and 1 alarm')).toBeOnTheScreen();
     expect(screen.getByLabelText('To update: 1 entry and 0 alarms')).toBeOnTheScreen();
-    expect(await readMeasurements(phone)).toEqual([oldEntry]);
+    expect(await readMeasurements(phone)).toEqual([oldMeasurement]);
   });
 
   test('merges, asks for permission and schedules the alarm', async () => {
@@ -72,7 +72,7 @@ describe('Restore', () => {
     await chooseFile(phone);
     await press('Restore backup');
     await press('Continue');
-    expect(await readMeasurements(phone)).toEqual([entry]);
+    expect(await readMeasurements(phone)).toEqual([measurement]);
     expect(phone.notifier.permission).toBe('granted');
     expect(screen.getByRole('button', { name: 'Coffee' })).toHaveTextContent(/Next: Today, 11:00/);
   });
@@ -131,7 +131,7 @@ describe('Restore', () => {
     expect(screen.getByText(/your diary is unchanged/)).toBeOnTheScreen();
 
     await press('Restore backup');
-    expect(await readMeasurements(phone)).toEqual([entry]);
+    expect(await readMeasurements(phone)).toEqual([measurement]);
   });
 
   test('keeps the restored diary if scheduling fails', async () => {
@@ -145,7 +145,7 @@ describe('Restore', () => {
 
   test('shows progress and stays open until the transaction ends', async () => {
     const phone = await launchApp();
-    await chooseFile(phone, buildBackupText({ measurements: [oldEntry] }));
+    await chooseFile(phone, buildBackupText({ measurements: [oldMeasurement] }));
     jest
       .spyOn(phone.database, 'executeStatement')
       .mockImplementationOnce(() => new Promise((resolve) => setTimeout(resolve, 1000)));

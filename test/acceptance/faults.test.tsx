@@ -32,7 +32,7 @@ async function launchWithPrompt() {
   return phone;
 }
 
-async function openEntry() {
+async function openMeasurement() {
   await press('History', 'tab');
   await press('Stored');
 }
@@ -65,12 +65,12 @@ const WRITE_FLOWS = {
   },
   'editing an entry': {
     expected: { measurements: [{ note: 'Edited' }] },
-    prepare: () => openEntry().then(() => typeText('Note', 'Edited')),
+    prepare: () => openMeasurement().then(() => typeText('Note', 'Edited')),
     submit: () => press('Save'),
   },
   'deleting an entry': {
     expected: { measurements: [] },
-    prepare: openEntry,
+    prepare: openMeasurement,
     submit: () => press('Delete entry').then(() => press('Delete')),
   },
 };

@@ -10,24 +10,24 @@ import {
   typeText,
 } from '@test/support/app';
 
-const TOKYO_ENTRY = buildMeasurement({
+const TOKYO_MEASUREMENT = buildMeasurement({
   takenAt: Date.parse('2027-01-05T23:30:42+09:00'),
   utcOffsetMinutes: 540,
   note: 'Hotel',
 });
-const SLEEP_ENTRY = buildMeasurement({
+const SLEEP_MEASUREMENT = buildMeasurement({
   value: { scaleType: 'sleep', quality: 4, hours: 7.5 },
   note: 'Home',
 });
 
-async function openHistory(measurements = [TOKYO_ENTRY, SLEEP_ENTRY]) {
+async function openHistory(measurements = [TOKYO_MEASUREMENT, SLEEP_MEASUREMENT]) {
   const phone = await launchApp({ measurements });
   await press('History', 'tab');
   return phone;
 }
 
-async function openTokyoEntry() {
-  const phone = await openHistory([TOKYO_ENTRY]);
+async function openTokyoMeasurement() {
+  const phone = await openHistory([TOKYO_MEASUREMENT]);
   await press('Hotel');
   return phone;
 }
@@ -78,18 +78,18 @@ describe('History', () => {
 
 describe('Entry detail', () => {
   test('editing only the note leaves the time and offset unchanged in another zone', async () => {
-    const phone = await openTokyoEntry();
+    const phone = await openTokyoMeasurement();
 
     await typeText('Note', 'Airport');
     await press('Save');
 
     expect(await readMeasurements(phone)).toEqual([
-      { ...TOKYO_ENTRY, note: 'Airport', updatedAt: phone.clock.nowEpochMs },
+      { ...TOKYO_MEASUREMENT, note: 'Airport', updatedAt: phone.clock.nowEpochMs },
     ]);
   });
 
   test('the picker opens on the stored time', async () => {
-    await openTokyoEntry();
+    await openTokyoMeasurement();
 
     await press(/^Time: /);
 
@@ -97,7 +97,7 @@ describe('Entry detail', () => {
   });
 
   test('a future time is refused', async () => {
-    await openTokyoEntry();
+    await openTokyoMeasurement();
 
     await pickDateTime('Date', '2027-01-12');
 
@@ -123,9 +123,9 @@ describe('Entry detail', () => {
 
   test.each([
     ['Delete', []],
-    ['Keep entry', [TOKYO_ENTRY]],
+    ['Keep entry', [TOKYO_MEASUREMENT]],
   ])('answering %j to the delete question', async (label, expected) => {
-    const phone = await openTokyoEntry();
+    const phone = await openTokyoMeasurement();
 
     await press('Delete entry');
     await press(label);
@@ -146,7 +146,7 @@ test('a label given in Entry detail fills an empty note', async () => {
 });
 
 test('History keeps its loaded pages while an entry stays open for ten minutes', async () => {
-  const phone = await openTokyoEntry();
+  const phone = await openTokyoMeasurement();
   await flushUpdates(10 * 60_000);
   const selectSpy = jest.spyOn(phone.database, 'selectRows');
 

@@ -65,7 +65,7 @@ test.each([
   await returnToForeground(phone);
 
   expect(screen.queryByRole('button', { name: 'Answer Coffee' })).not.toBeOnTheScreen();
-  expect(phone.notifier.tray).toEqual([]);
+  expect(phone.notifier.deliveredNotifications).toEqual([]);
 });
 
 test('two alarms in one minute each save to their own alarm', async () => {

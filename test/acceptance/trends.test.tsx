@@ -9,7 +9,7 @@ import { getTab, launchApp, press, startSession, typeText } from '@test/support/
 const MIDNIGHT_EPOCH_MS = Date.parse('2027-01-11T00:00:00+01:00');
 const CHART_WIDTH = 330;
 
-function buildEntry(value, daysAgo = 0, hour = 8) {
+function buildPastMeasurement(value, daysAgo = 0, hour = 8) {
   return buildMeasurement({
     value,
     takenAt: MIDNIGHT_EPOCH_MS - daysAgo * DAY_MS + hour * HOUR_MS,
@@ -17,11 +17,11 @@ function buildEntry(value, daysAgo = 0, hour = 8) {
 }
 
 function buildPain(value: number, daysAgo = 0, hour = 8) {
-  return buildEntry({ scaleType: 'nrs11', value }, daysAgo, hour);
+  return buildPastMeasurement({ scaleType: 'nrs11', value }, daysAgo, hour);
 }
 
 function buildUnits(value: number, unitLabel: string | null) {
-  return buildEntry({ scaleType: 'units', value, unitLabel });
+  return buildPastMeasurement({ scaleType: 'units', value, unitLabel });
 }
 
 /** Jest computes no layout, and a chart is drawn only once it has a width. */
@@ -147,7 +147,7 @@ test('a day of the heat map opens its entries in History', async () => {
   await openTrends([
     buildPain(2),
     buildPain(9, 70),
-    buildEntry({ scaleType: 'energy', value: 5 }, 70),
+    buildPastMeasurement({ scaleType: 'energy', value: 5 }, 70),
   ]);
   await openDetail('Pain (0–10)');
 
@@ -209,7 +209,9 @@ test('a failed read of the detail can be retried', async () => {
 });
 
 test('hard and loose stools do not average to "Typical"', async () => {
-  await openTrends([1, 7, 1, 7].map((value) => buildEntry({ scaleType: 'bristol', value }, 1)));
+  await openTrends(
+    [1, 7, 1, 7].map((value) => buildPastMeasurement({ scaleType: 'bristol', value }, 1)),
+  );
 
   expect(screen.getByText('Average · Most often 1, 7')).toBeOnTheScreen();
 });

@@ -10,18 +10,18 @@ import type {
 } from '@/platform/notifier';
 
 type NotificationHandler = (notification: DeliveredNotification) => void;
-type TrayNotification = DeliveredNotification & { title: string; body: string };
+type DisplayedNotification = DeliveredNotification & { title: string; body: string };
 
 const LIMITS = {
-  ios: { maxRequestCount: 63, osRequestCount: 64, trayCount: 100 },
-  android: { maxRequestCount: 199, osRequestCount: 500, trayCount: 50 },
+  ios: { maxRequestCount: 63, osRequestCount: 64, deliveredCount: 100 },
+  android: { maxRequestCount: 199, osRequestCount: 500, deliveredCount: 50 },
 };
 
 /** The OS side of notifications. Time passes for it only in `deliverDue`. */
 export class FakeNotifier implements Notifier {
   readonly maxRequestCount: number;
   readonly requests = new Map<string, FakeRequest>();
-  tray: TrayNotification[] = [];
+  deliveredNotifications: DisplayedNotification[] = [];
   permission: NotificationPermission = 'canAsk';
   /** What the user answers to the system prompt. */
   permissionAnswer: NotificationPermission = 'granted';
@@ -76,7 +76,7 @@ export class FakeNotifier implements Notifier {
   }
 
   async listDelivered(): Promise<DeliveredNotification[]> {
-    return [...this.tray];
+    return [...this.deliveredNotifications];
   }
 
   async clearDelivered(requestId: string): Promise<void> {
@@ -116,7 +116,7 @@ export class FakeNotifier implements Notifier {
     let request = this.findSoonestRequest(alarmId);
     while (request !== null && request.dueAt <= dueUntil) {
       const notification = this.fireRequest(request);
-      if (this.addToTray(notification)) delivered.push(notification);
+      if (this.addDeliveredNotification(notification)) delivered.push(notification);
       request = this.findSoonestRequest(alarmId);
     }
     if (this.isForeground) delivered.forEach(this.fireEvents.emit);
@@ -124,7 +124,9 @@ export class FakeNotifier implements Notifier {
   }
 
   tap(requestId: string): void {
-    const notification = this.tray.find((entry) => entry.requestId === requestId);
+    const notification = this.deliveredNotifications.find(
+      (delivered) => delivered.requestId === requestId,
+    );
     if (notification === undefined) throw new Error(`requestId ${requestId} is not in the tray`);
     this.dismiss(requestId);
     this.lastTap = notification;
@@ -139,12 +141,14 @@ export class FakeNotifier implements Notifier {
   }
 
   dismiss(requestId: string): void {
-    this.tray = this.tray.filter((entry) => entry.requestId !== requestId);
+    this.deliveredNotifications = this.deliveredNotifications.filter(
+      (delivered) => delivered.requestId !== requestId,
+    );
   }
 
   /** Empties the tray and disarms every request, but still lists them. */
   forceStop(): void {
-    this.tray = [];
+    this.deliveredNotifications = [];
     for (const request of this.requests.values()) request.dueAt = Infinity;
   }
 
@@ -157,7 +161,7 @@ export class FakeNotifier implements Notifier {
     return soonest;
   }
 
-  private fireRequest(request: FakeRequest): TrayNotification {
+  private fireRequest(request: FakeRequest): DisplayedNotification {
     const { trigger, dueAt, ...content } = request;
     if (trigger.type === 'date') this.requests.delete(request.requestId);
     else request.dueAt = getDueAt(trigger, dueAt, this.clock.getTimeZone());
@@ -165,12 +169,15 @@ export class FakeNotifier implements Notifier {
   }
 
   /** A full tray drops the new notification on Android, and the oldest one on iOS. */
-  private addToTray(notification: TrayNotification): boolean {
+  private addDeliveredNotification(notification: DisplayedNotification): boolean {
     if (this.permission !== 'granted') return false;
-    const { trayCount } = LIMITS[this.platform];
+    const { deliveredCount } = LIMITS[this.platform];
     this.dismiss(notification.requestId);
-    if (this.platform === 'android' && this.tray.length >= trayCount) return false;
-    this.tray = [...this.tray, notification].slice(-trayCount);
+    if (this.platform === 'android' && this.deliveredNotifications.length >= deliveredCount)
+      return false;
+    this.deliveredNotifications = [...this.deliveredNotifications, notification].slice(
+      -deliveredCount,
+    );
     return true;
   }
 

@@ -33,7 +33,7 @@ test('Export without a mail app', async ({ preview, capture }) => {
 });
 
 test('Export in progress', async ({ preview, capture }) => {
-  await preview.open({ pendingCommand: { type: 'large', entryCount: 40_000 } });
+  await preview.open({ pendingCommand: { type: 'large', measurementCount: 40_000 } });
   await preview.press('Export', 'tab');
   await preview.press('Send by email');
   await preview.getByRole('button', 'Cancel').waitFor();

@@ -15,7 +15,7 @@ async function openTrend(preview, title: string) {
   await card.first().click();
 }
 
-async function recordEntry(preview, scaleLabel: string, answer: string, unitLabel?: string) {
+async function recordMeasurement(preview, scaleLabel: string, answer: string, unitLabel?: string) {
   await preview.press('Home', 'tab');
   await preview.press('Measure now');
   for (const checkbox of await preview.getByRole('checkbox').all())
@@ -67,7 +67,7 @@ test('The chart of each kind of scale', async ({ preview, capture }) => {
 });
 
 test('A trend over several years', async ({ preview, capture }) => {
-  await preview.open({ pendingCommand: { type: 'large', entryCount: 30_000 } });
+  await preview.open({ pendingCommand: { type: 'large', measurementCount: 30_000 } });
   await preview.press('Trends', 'tab');
   await openTrend(preview, 'Blood');
   await preview.press('All', 'radio');
@@ -81,10 +81,15 @@ test('Trends with no entry, one and two', async ({ preview, capture }) => {
   await preview.open();
   await preview.press('Trends', 'tab');
   await capture('trends-empty');
-  await recordEntry(preview, 'Energy', '10');
-  await recordEntry(preview, 'Units consumed', '2', 'Decaffeinated oat milk cappuccino, large');
-  await recordEntry(preview, 'Units consumed', '1');
-  await recordEntry(preview, 'Units consumed', '3');
+  await recordMeasurement(preview, 'Energy', '10');
+  await recordMeasurement(
+    preview,
+    'Units consumed',
+    '2',
+    'Decaffeinated oat milk cappuccino, large',
+  );
+  await recordMeasurement(preview, 'Units consumed', '1');
+  await recordMeasurement(preview, 'Units consumed', '3');
   await preview.press('Trends', 'tab');
   await capture('trends-few', { pageCount: 2 });
   for (const title of ['Energy', 'Decaffeinated', 'Unlabelled']) {

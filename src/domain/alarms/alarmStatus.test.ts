@@ -11,10 +11,10 @@ function getStatus(overrides, isPermissionGranted = true) {
 }
 
 test.each([
-  ['ringing', 'on repeating triggers', {}],
-  ['ringing', 'covered for a week', { scheduledUntil: nowEpochMs + WEEK_MS }],
-  ['ringing', 'awaiting its sync', { nextFireAt: null, scheduledNotificationId: null }],
-  ['ringing', 'whose stored nextFireAt has passed', { nextFireAt: nowEpochMs }],
+  ['scheduled', 'on repeating triggers', {}],
+  ['scheduled', 'covered for a week', { scheduledUntil: nowEpochMs + WEEK_MS }],
+  ['scheduled', 'awaiting its sync', { nextFireAt: null, scheduledNotificationId: null }],
+  ['scheduled', 'whose stored nextFireAt has passed', { nextFireAt: nowEpochMs }],
   ['notScheduled', 'without a request', { scheduledNotificationId: null }],
   ['notScheduled', 'whose requests have run out', { scheduledUntil: nowEpochMs }],
 ])('the status is %s for an alarm %s', (type, _name, overrides) => {
@@ -38,5 +38,5 @@ test('a disabled alarm is off', () => {
 test('a disabled alarm without an occurrence never rings', () => {
   const overrides = { enabled: false, maskFromHour: 3, maskToHour: 3 };
 
-  expect(getStatus(overrides)).toEqual({ type: 'neverRings' });
+  expect(getStatus(overrides)).toEqual({ type: 'neverFires' });
 });

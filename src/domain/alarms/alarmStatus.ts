@@ -4,8 +4,8 @@ import { WEEK_MS } from '@/domain/time/duration';
 
 export type AlarmStatus =
   | { type: 'off' }
-  | { type: 'neverRings' }
-  | { type: 'ringing'; nextFireAt: number }
+  | { type: 'neverFires' }
+  | { type: 'scheduled'; nextFireAt: number }
   | { type: 'notNotifying'; nextFireAt: number }
   | { type: 'notScheduled'; nextFireAt: number }
   | { type: 'limited'; nextFireAt: number; scheduledUntil: number };
@@ -16,12 +16,12 @@ export function getAlarmStatus(
   options: TimeOptions & { isPermissionGranted: boolean },
 ): AlarmStatus {
   const nextFireAt = findNextOccurrence(alarm, options);
-  if (nextFireAt === null) return { type: 'neverRings' };
+  if (nextFireAt === null) return { type: 'neverFires' };
   if (!alarm.enabled) return { type: 'off' };
   if (!options.isPermissionGranted) return { type: 'notNotifying', nextFireAt };
 
   const isAwaitingSync = alarm.nextFireAt === null;
-  if (isAwaitingSync) return { type: 'ringing', nextFireAt };
+  if (isAwaitingSync) return { type: 'scheduled', nextFireAt };
 
   const scheduledUntil = alarm.scheduledUntil ?? Infinity;
   if (alarm.scheduledNotificationId === null || scheduledUntil <= options.nowEpochMs) {
@@ -29,5 +29,5 @@ export function getAlarmStatus(
   }
   return scheduledUntil - options.nowEpochMs < WEEK_MS
     ? { type: 'limited', nextFireAt, scheduledUntil }
-    : { type: 'ringing', nextFireAt };
+    : { type: 'scheduled', nextFireAt };
 }

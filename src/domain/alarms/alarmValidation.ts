@@ -14,7 +14,7 @@ import { isLocalDateTime } from '@/domain/time/localTime';
 const MAX_NAME_LENGTH = 40;
 const MAX_INTERVAL_MS = 52 * WEEK_MS;
 
-export const NEVER_RINGS_MESSAGE = 'This alarm would never ring';
+export const NEVER_FIRES_MESSAGE = 'This alarm would never ring';
 
 export const UNIT_NAMES: Record<IntervalUnit, string> = {
   min: 'minute',
@@ -61,7 +61,7 @@ export function findAlarmErrors(settings: AlarmSettings, options: TimeOptions): 
     scaleTypes: settings.scaleTypes.length === 0 ? 'Choose at least one scale' : null,
     interval,
     startAt,
-    mask: findMaskError(settings) ?? (hasNoOccurrence ? NEVER_RINGS_MESSAGE : null),
+    mask: findMaskError(settings) ?? (hasNoOccurrence ? NEVER_FIRES_MESSAGE : null),
   };
 }
 

@@ -28,8 +28,8 @@ interface PlanOptions extends TimeOptions {
 
 interface OccurrenceCursor {
   alarm: Alarm;
-  taken: number[];
-  next: number | null;
+  plannedTimes: number[];
+  nextFireAt: number | null;
 }
 
 const RESERVED_REQUEST_COUNT = 2;
@@ -73,23 +73,26 @@ function planDateRequests(alarms: Alarm[], options: PlanOptions): PlannedRequest
   if (alarms.length === 0) return [];
   const cursors = alarms.map((alarm): OccurrenceCursor => ({
     alarm,
-    taken: [],
-    next: findNextOccurrence(alarm, options),
+    plannedTimes: [],
+    nextFireAt: findNextOccurrence(alarm, options),
   }));
-  const getPriority = ({ taken, next }: OccurrenceCursor): number => {
-    if (next === null) return Infinity;
-    return taken.length < reservedCount ? -Infinity : next;
+  const getPriority = ({ plannedTimes, nextFireAt }: OccurrenceCursor): number => {
+    if (nextFireAt === null) return Infinity;
+    return plannedTimes.length < reservedCount ? -Infinity : nextFireAt;
   };
 
   for (let requestCount = 0; requestCount < maxRequestCount; requestCount += 1) {
     const cursor = cursors.reduce((a, b) => (getPriority(b) < getPriority(a) ? b : a));
-    if (cursor.next === null) break;
-    cursor.taken.push(cursor.next);
-    cursor.next = findNextOccurrence(cursor.alarm, { nowEpochMs: cursor.next, timeZone });
+    if (cursor.nextFireAt === null) break;
+    cursor.plannedTimes.push(cursor.nextFireAt);
+    cursor.nextFireAt = findNextOccurrence(cursor.alarm, {
+      nowEpochMs: cursor.nextFireAt,
+      timeZone,
+    });
   }
-  return cursors.flatMap(({ alarm, taken }) =>
-    taken.map((epochMs) =>
-      createRequest(alarm, { type: 'date', epochMs }, epochMs, epochMs === taken.at(-1)),
+  return cursors.flatMap(({ alarm, plannedTimes }) =>
+    plannedTimes.map((epochMs) =>
+      createRequest(alarm, { type: 'date', epochMs }, epochMs, epochMs === plannedTimes.at(-1)),
     ),
   );
 }

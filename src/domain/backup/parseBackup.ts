@@ -7,7 +7,7 @@ import {
   identitySchema,
   measurementSchema,
 } from './backupSchema';
-import { findAlarmErrors, NEVER_RINGS_MESSAGE } from '@/domain/alarms/alarmValidation';
+import { findAlarmErrors, NEVER_FIRES_MESSAGE } from '@/domain/alarms/alarmValidation';
 import type { TimeOptions } from '@/domain/alarms/recurrence';
 import { findMeasurementError, type Measurement } from '@/domain/measurements/measurement';
 import { formatInteger } from '@/domain/text/count';
@@ -36,9 +36,9 @@ function describeInvalidJson(text: string): string {
   if (/\]\s*\}$/.test(text.trimEnd().slice(-100))) {
     return 'This backup is damaged: its text is no longer valid JSON. Try another copy of it.';
   }
-  const entryCount = text.match(/"takenAt"\s*:/g)?.length ?? 0;
+  const measurementCount = text.match(/"takenAt"\s*:/g)?.length ?? 0;
   const position =
-    entryCount === 0 ? 'before its entries' : `at entry ${formatInteger(entryCount)}`;
+    measurementCount === 0 ? 'before its entries' : `at entry ${formatInteger(measurementCount)}`;
   return `This backup is incomplete or damaged: it stops ${position}. Try copying it to this phone again.`;
 }
 
@@ -100,7 +100,7 @@ function createRecordParser<Item extends { id: string }>(
 export function createAlarmParser(time: TimeOptions): RecordParser<BackupAlarm> {
   return createRecordParser('alarm', alarmSchema, (alarm) => {
     const errors = Object.values(findAlarmErrors(alarm, time));
-    return errors.find((error) => error !== null && error !== NEVER_RINGS_MESSAGE) ?? null;
+    return errors.find((error) => error !== null && error !== NEVER_FIRES_MESSAGE) ?? null;
   });
 }
 

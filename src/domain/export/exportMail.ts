@@ -4,7 +4,7 @@ import { COMMON_COLUMNS, getCsvFileName } from './exportTable';
 import type { CsvColumn } from '@/domain/scales/scaleDefinition';
 import type { ScaleType } from '@/domain/scales/scaleType';
 import { SCALES } from '@/domain/scales/scales';
-import { formatEntryCount } from '@/domain/text/count';
+import { formatMeasurementCount } from '@/domain/text/count';
 import type { DayRange } from '@/domain/time/localTime';
 
 /** `firstDay` and `lastDay` are the earliest and latest local dates of the file's rows. */
@@ -29,7 +29,7 @@ function describeColumns(columns: CsvColumn[]): string[] {
 
 function describeFile({ scaleType, rowCount }: FileSummary): string {
   const { label, csvColumns } = SCALES[scaleType];
-  const heading = `${getCsvFileName(scaleType)}: ${label}, ${formatEntryCount(rowCount)}`;
+  const heading = `${getCsvFileName(scaleType)}: ${label}, ${formatMeasurementCount(rowCount)}`;
   return [heading, ...describeColumns(csvColumns)].join('\n');
 }
 

@@ -8,6 +8,6 @@ export function formatCount(count: number, singular: string, plural = `${singula
   return `${formatInteger(count)} ${count === 1 ? singular : plural}`;
 }
 
-export function formatEntryCount(entryCount: number): string {
-  return formatCount(entryCount, 'entry', 'entries');
+export function formatMeasurementCount(measurementCount: number): string {
+  return formatCount(measurementCount, 'entry', 'entries');
 }

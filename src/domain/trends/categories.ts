@@ -2,7 +2,7 @@ import { formatAmount } from './formatValue';
 import { DAY_PART_HOURS, DAY_PART_NAMES, type Trend, type TrendDetail } from './trend';
 import { PAIN4_LABELS } from '@/domain/scales/ratings';
 import { SCALES } from '@/domain/scales/scales';
-import { formatEntryCount } from '@/domain/text/count';
+import { formatMeasurementCount } from '@/domain/text/count';
 
 /** One bar of a chart whose horizontal axis is not a timeline. */
 export interface Category {
@@ -20,15 +20,16 @@ export function listValueCategories({ series, statistics, valueCounts }: Trend):
   const { min, max } = SCALES[series.scaleType].range;
   return Array.from({ length: max - min + 1 }, (_, index) => {
     const value = min + index;
-    const entryCount = valueCounts.find((count) => count.value === value)?.entryCount ?? 0;
-    const percent = Math.round((100 * entryCount) / (statistics?.entryCount ?? 1));
-    const valueText = entryCount > 0 && percent === 0 ? '<1%' : `${percent}%`;
+    const measurementCount =
+      valueCounts.find((count) => count.value === value)?.measurementCount ?? 0;
+    const percent = Math.round((100 * measurementCount) / (statistics?.measurementCount ?? 1));
+    const valueText = measurementCount > 0 && percent === 0 ? '<1%' : `${percent}%`;
     const name = series.scaleType === 'pain4' ? PAIN4_LABELS[value] : undefined;
     return {
       label: name ?? String(value),
-      value: entryCount === 0 ? null : entryCount,
+      value: measurementCount === 0 ? null : measurementCount,
       valueText,
-      description: `${name ?? `Type ${value}`}: ${formatEntryCount(entryCount)}, ${valueText}`,
+      description: `${name ?? `Type ${value}`}: ${formatMeasurementCount(measurementCount)}, ${valueText}`,
     };
   });
 }
@@ -46,7 +47,9 @@ export function listDayPartCategories(trend: TrendDetail, uses24HourClock: boole
     const part = trend.dayParts.find((dayPart) => dayPart.index === index);
     const valueText = part ? formatAmount(trend.series.scaleType, part.value) : '';
     const caption = formatDayPartHours(index, uses24HourClock);
-    const finding = part ? `${valueText}, ${formatEntryCount(part.entryCount)}` : 'no entries';
+    const finding = part
+      ? `${valueText}, ${formatMeasurementCount(part.measurementCount)}`
+      : 'no entries';
     return {
       label,
       caption,

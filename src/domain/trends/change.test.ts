@@ -1,9 +1,9 @@
 import { describeChange, listLargestChanges } from './change';
 import type { Trend } from './trend';
 
-function buildTrend(scaleType, current: number[], previous: number[] | null, entryCount = 5) {
+function buildTrend(scaleType, current: number[], previous: number[] | null, measurementCount = 5) {
   const buildStatistics = ([primary, secondary]: number[]) => ({
-    entryCount,
+    measurementCount,
     average: { primary, secondary: secondary ?? null },
   });
   return {

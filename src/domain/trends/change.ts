@@ -15,7 +15,7 @@ export interface Change {
 }
 
 const HIGHLIGHT_COUNT = 3;
-const MIN_HIGHLIGHT_ENTRY_COUNT = 3;
+const MIN_HIGHLIGHT_MEASUREMENT_COUNT = 3;
 
 const NON_POINT_SCALES: ScaleType[] = ['sleep', 'units', 'bp', 'bristol'];
 
@@ -69,8 +69,11 @@ export function describeChange(trend: Trend): Change | null {
 function getRelativeChange({ series, statistics, previousStatistics }: Trend): number {
   if (statistics === null || previousStatistics === null) return 0;
   if (series.scaleType === 'units' || series.scaleType === 'bristol') return 0;
-  const entryCount = Math.min(statistics.entryCount, previousStatistics.entryCount);
-  if (entryCount < MIN_HIGHLIGHT_ENTRY_COUNT) return 0;
+  const measurementCount = Math.min(
+    statistics.measurementCount,
+    previousStatistics.measurementCount,
+  );
+  if (measurementCount < MIN_HIGHLIGHT_MEASUREMENT_COUNT) return 0;
   const { min, max } = SCALE_AXES[series.scaleType];
   const difference = Math.abs(statistics.average.primary - previousStatistics.average.primary);
   return roundAmount(series.scaleType, difference) / (max - min);

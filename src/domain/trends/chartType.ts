@@ -1,8 +1,8 @@
 import { isUnlabelledUnits, type SeriesKey } from './series';
 import type { ScaleType } from '@/domain/scales/scaleType';
 
-/** 'entries' plots each entry by itself, without any aggregate. */
-export type ChartType = 'line' | 'bars' | 'distribution' | 'entries';
+/** 'points' plots each entry by itself, without any aggregate. */
+export type ChartType = 'line' | 'bars' | 'distribution' | 'points';
 
 const CHART_TYPES: Record<ScaleType, ChartType> = {
   nrs11: 'line',
@@ -18,5 +18,5 @@ const CHART_TYPES: Record<ScaleType, ChartType> = {
 };
 
 export function getChartType(key: SeriesKey): ChartType {
-  return isUnlabelledUnits(key) ? 'entries' : CHART_TYPES[key.scaleType];
+  return isUnlabelledUnits(key) ? 'points' : CHART_TYPES[key.scaleType];
 }

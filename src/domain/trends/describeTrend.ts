@@ -4,7 +4,7 @@ import { getSeriesTitle, isUnlabelledUnits } from './series';
 import type { Trend, ValueCount } from './trend';
 import type { ValueSummary } from '@/domain/scales/scaleDefinition';
 import { summarizeValue } from '@/domain/scales/scales';
-import { formatEntryCount } from '@/domain/text/count';
+import { formatMeasurementCount } from '@/domain/text/count';
 import { toCalendarDate, type DayRange, type EpochDay } from '@/domain/time/localTime';
 import { formatDate, formatDay, formatMonth } from '@/domain/time/timeFormat';
 
@@ -25,18 +25,23 @@ export interface Headline extends ValueSummary {
 }
 
 function describeCommonTypes(valueCounts: ValueCount[]): string {
-  const maxCount = Math.max(...valueCounts.map(({ entryCount }) => entryCount));
-  const types = valueCounts.filter(({ entryCount }) => entryCount === maxCount);
+  const maxCount = Math.max(...valueCounts.map(({ measurementCount }) => measurementCount));
+  const types = valueCounts.filter(({ measurementCount }) => measurementCount === maxCount);
   return `Most often ${types.map(({ value }) => value).join(', ')}`;
 }
 
 /** The average or, for unlabelled units, the latest entry. Null for a period without entries. */
-export function getHeadline({ series, statistics, entries, valueCounts }: Trend): Headline | null {
-  const [latestEntry] = entries;
-  if (latestEntry) return { label: 'Latest', ...summarizeValue(latestEntry.value) };
+export function getHeadline({
+  series,
+  statistics,
+  measurements,
+  valueCounts,
+}: Trend): Headline | null {
+  const [latestMeasurement] = measurements;
+  if (latestMeasurement) return { label: 'Latest', ...summarizeValue(latestMeasurement.value) };
   if (statistics === null) return null;
   const summary = summarizeAverage(series.scaleType, statistics.average);
-  if (statistics.entryCount > 1) {
+  if (statistics.measurementCount > 1) {
     const meaning =
       series.scaleType === 'bristol' ? describeCommonTypes(valueCounts) : summary.meaning;
     return { label: 'Average', ...summary, meaning };
@@ -53,7 +58,7 @@ export function getHeadline({ series, statistics, entries, valueCounts }: Trend)
 export function describeExtremes({ series, statistics, timeline }: Trend, today: EpochDay): string {
   const subject = `Chart of ${getSeriesTitle(series)}, ${formatDayRange(timeline, today)}`;
   if (statistics === null) return `${subject}: no entries`;
-  const summary = `${subject}: ${formatEntryCount(statistics.entryCount)}`;
+  const summary = `${subject}: ${formatMeasurementCount(statistics.measurementCount)}`;
   // The statistics of units are those of daily totals, which mean nothing without a label.
   if (isUnlabelledUnits(series)) return `${summary}, shown singly`;
   const min = formatAmount(series.scaleType, statistics.min);
@@ -61,11 +66,11 @@ export function describeExtremes({ series, statistics, timeline }: Trend, today:
   return min === max ? `${summary}, at ${min}` : `${summary}, from ${min} to ${max}`;
 }
 
-function describeMarks({ series, timeline, statistics, entries }: Trend): string {
+function describeMarks({ series, timeline, statistics, measurements }: Trend): string {
   if (isUnlabelledUnits(series)) {
-    return entries.length === statistics?.entryCount
+    return measurements.length === statistics?.measurementCount
       ? 'Each point is one entry.'
-      : `Each point is one of the latest ${entries.length} entries.`;
+      : `Each point is one of the latest ${measurements.length} entries.`;
   }
   const isDaily = timeline.bucketDayCount === 1;
   const weekCount = timeline.bucketDayCount / 7;

@@ -9,10 +9,10 @@ const POINTS = listTimePoints(
     buckets: [0, 1, 8].map((day) => ({
       firstDay: day,
       lastDay: day,
-      entryCount: 1,
+      measurementCount: 1,
       average: { primary: 4, secondary: null },
     })),
-    entries: [],
+    measurements: [],
   } as unknown as Trend,
   { today: 9, uses24HourClock: true },
 );

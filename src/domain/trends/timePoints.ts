@@ -6,7 +6,7 @@ import type { Bucket, Trend, TrendValue } from './trend';
 import { getTakenLocalMs } from '@/domain/measurements/measurement';
 import type { ScaleType } from '@/domain/scales/scaleType';
 import { summarizeValue } from '@/domain/scales/scales';
-import { formatCount, formatEntryCount } from '@/domain/text/count';
+import { formatCount, formatMeasurementCount } from '@/domain/text/count';
 import { DAY_MS } from '@/domain/time/duration';
 import type { EpochDay } from '@/domain/time/localTime';
 import { formatDayAndTime } from '@/domain/time/timeFormat';
@@ -28,7 +28,7 @@ export function describeBucketValue(scaleType: ScaleType, bucket: Bucket): strin
 
 /** Returns the points of a chart of `trend`, in time order. */
 export function listTimePoints(
-  { series, timeline, buckets, entries }: Trend,
+  { series, timeline, buckets, measurements }: Trend,
   timeOptions: { today: EpochDay; uses24HourClock: boolean },
 ): TimePoint[] {
   const bucketPoints = buckets.map((bucket, index) => ({
@@ -36,21 +36,21 @@ export function listTimePoints(
     position: getTimePosition(timeline, bucket),
     isConnected: buckets[index - 1]?.lastDay === bucket.firstDay - 1,
     valueText: describeBucketValue(series.scaleType, bucket),
-    timeText: `${formatDayRange(bucket, timeOptions.today)} · ${formatEntryCount(bucket.entryCount)}`,
+    timeText: `${formatDayRange(bucket, timeOptions.today)} · ${formatMeasurementCount(bucket.measurementCount)}`,
   }));
-  const entryPoints = entries.flatMap((entry) => {
-    if (entry.value.scaleType !== 'units') return [];
-    const localMs = getTakenLocalMs(entry);
+  const measurementPoints = measurements.flatMap((measurement) => {
+    if (measurement.value.scaleType !== 'units') return [];
+    const localMs = getTakenLocalMs(measurement);
     return {
-      primary: entry.value.value,
+      primary: measurement.value.value,
       secondary: null,
       position: (localMs / DAY_MS - timeline.firstDay) / countDays(timeline),
       isConnected: false,
-      valueText: formatSummary(summarizeValue(entry.value)),
+      valueText: formatSummary(summarizeValue(measurement.value)),
       timeText: formatDayAndTime(localMs, timeOptions),
     };
   });
-  return [...bucketPoints, ...entryPoints].sort((a, b) => a.position - b.position);
+  return [...bucketPoints, ...measurementPoints].sort((a, b) => a.position - b.position);
 }
 
 /** Splits `points` at each gap. */

@@ -11,7 +11,7 @@ export interface TrendValue {
 
 /** Aggregates entries or, for labelled units, daily totals. */
 export interface Statistics {
-  entryCount: number;
+  measurementCount: number;
   min: TrendValue;
   average: TrendValue;
   max: TrendValue;
@@ -21,13 +21,13 @@ export interface Bucket extends Statistics, DayRange {}
 
 export interface ValueCount {
   value: number;
-  entryCount: number;
+  measurementCount: number;
 }
 
 /** The aggregate of one of `DAY_PART_NAMES`: a total for units, otherwise an average. */
 export interface DayPart {
   index: number;
-  entryCount: number;
+  measurementCount: number;
   value: TrendValue;
 }
 
@@ -47,8 +47,8 @@ export interface Trend {
   buckets: Bucket[];
   /** Empty unless the chart type is 'distribution'. */
   valueCounts: ValueCount[];
-  /** Newest first, at most MAX_BUCKET_COUNT. Empty unless the chart type is 'entries'. */
-  entries: Measurement[];
+  /** Newest first, at most MAX_BUCKET_COUNT. Empty unless the chart type is 'points'. */
+  measurements: Measurement[];
 }
 
 export interface TrendDetail extends Trend {
@@ -57,14 +57,15 @@ export interface TrendDetail extends Trend {
   dayParts: DayPart[];
 }
 
-const MIN_TIME_OF_DAY_ENTRY_COUNT = 10;
-const MIN_DAY_PART_ENTRY_COUNT = 3;
+const MIN_TIME_OF_DAY_MEASUREMENT_COUNT = 10;
+const MIN_DAY_PART_MEASUREMENT_COUNT = 3;
 
 /** The time of a sleep entry says when it was recorded, and nothing about the sleep. */
 export function hasTimeOfDayView({ series, statistics, dayParts }: TrendDetail): boolean {
   return (
     series.scaleType !== 'sleep' &&
-    (statistics?.entryCount ?? 0) >= MIN_TIME_OF_DAY_ENTRY_COUNT &&
-    dayParts.filter(({ entryCount }) => entryCount >= MIN_DAY_PART_ENTRY_COUNT).length >= 2
+    (statistics?.measurementCount ?? 0) >= MIN_TIME_OF_DAY_MEASUREMENT_COUNT &&
+    dayParts.filter(({ measurementCount }) => measurementCount >= MIN_DAY_PART_MEASUREMENT_COUNT)
+      .length >= 2
   );
 }

@@ -2,9 +2,9 @@ import Bell from 'lucide-react-native/icons/bell';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { IntervalCard } from './components/IntervalCard';
+import { MaskedHoursCard } from './components/MaskedHoursCard';
+import { MaskedWeekdaysCard } from './components/MaskedWeekdaysCard';
 import { PreviewCard } from './components/PreviewCard';
-import { QuietDaysCard } from './components/QuietDaysCard';
-import { QuietHoursCard } from './components/QuietHoursCard';
 import { ScalesCard } from './components/ScalesCard';
 import { StartCard } from './components/StartCard';
 import { useAlarmEditor } from './hooks/useAlarmEditor';
@@ -39,8 +39,8 @@ export function AlarmEditorScreen({ route }: StackScreenProps<'AlarmEditor'>): R
       <ScalesCard {...formProps} error={errors.scaleTypes} />
       <IntervalCard {...formProps} error={errors.interval} />
       <StartCard {...formProps} />
-      <QuietDaysCard {...formProps} />
-      <QuietHoursCard {...formProps} />
+      <MaskedWeekdaysCard {...formProps} />
+      <MaskedHoursCard {...formProps} />
       <PreviewCard schedule={settings} errors={errors} />
       <Card>
         <CardHeader icon={Bell} title="Alarm on" caption="Switch it off to pause it">

@@ -15,8 +15,15 @@ import type { RestorePreview } from '@/services/restore.service';
 
 const TITLE = 'Restore';
 
-function hasChanges({ alarms, addedEntryCount, updatedEntryCount }: RestorePreview): boolean {
-  return alarms.added.length + alarms.updated.length + addedEntryCount + updatedEntryCount > 0;
+function hasChanges({
+  alarms,
+  addedMeasurementCount,
+  updatedMeasurementCount,
+}: RestorePreview): boolean {
+  return (
+    alarms.added.length + alarms.updated.length + addedMeasurementCount + updatedMeasurementCount >
+    0
+  );
 }
 
 function describeFileState(

@@ -23,7 +23,7 @@ export function ExportScreen(): ReactNode {
     <TabLayout title="Export">
       <TabScrollView>
         <QueryView query={query}>
-          {({ dayRange, entryCounts, isDiaryEmpty }) =>
+          {({ dayRange, measurementCounts, isDiaryEmpty }) =>
             isDiaryEmpty ? (
               <NoMeasurements
                 illustration="mail"
@@ -35,11 +35,11 @@ export function ExportScreen(): ReactNode {
                 <SummaryCard
                   scaleTypes={request.scaleTypes}
                   dayRange={dayRange}
-                  entryCounts={entryCounts}
+                  measurementCounts={measurementCounts}
                 />
                 <DateRangeCard choice={form.rangeChoice} onChange={form.setRangeChoice} />
                 <FilesCard
-                  entryCounts={entryCounts}
+                  measurementCounts={measurementCounts}
                   availableTypes={form.availableTypes}
                   selectedTypes={request.scaleTypes}
                   onToggle={form.toggleFile}

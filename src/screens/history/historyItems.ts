@@ -3,7 +3,13 @@ import { getEpochDay, type EpochDay } from '@/domain/time/localTime';
 
 export type HistoryItem =
   | { type: 'heading'; key: string; epochDay: EpochDay }
-  | { type: 'entry'; key: string; measurement: Measurement; isFirst: boolean; isLast: boolean };
+  | {
+      type: 'measurement';
+      key: string;
+      measurement: Measurement;
+      isFirst: boolean;
+      isLast: boolean;
+    };
 
 /** Puts a heading before each run of measurements that share a local date. */
 export function listHistoryItems(measurements: Measurement[]): HistoryItem[] {
@@ -14,7 +20,13 @@ export function listHistoryItems(measurements: Measurement[]): HistoryItem[] {
   return rows.flatMap(({ measurement, epochDay }, index): HistoryItem[] => {
     const isFirst = rows[index - 1]?.epochDay !== epochDay;
     const isLast = rows[index + 1]?.epochDay !== epochDay;
-    const entry: HistoryItem = { type: 'entry', key: measurement.id, measurement, isFirst, isLast };
-    return isFirst ? [{ type: 'heading', key: `day:${measurement.id}`, epochDay }, entry] : [entry];
+    const item: HistoryItem = {
+      type: 'measurement',
+      key: measurement.id,
+      measurement,
+      isFirst,
+      isLast,
+    };
+    return isFirst ? [{ type: 'heading', key: `day:${measurement.id}`, epochDay }, item] : [item];
   });
 }

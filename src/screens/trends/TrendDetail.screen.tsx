@@ -7,7 +7,7 @@ import { PeriodControl } from './components/PeriodControl';
 import { PeriodPager } from './components/PeriodPager';
 import { StatisticsGrid } from './components/StatisticsGrid';
 import { TimeOfDayCard } from './components/TimeOfDayCard';
-import { UnlabelledEntries } from './components/UnlabelledEntries';
+import { UnlabelledMeasurements } from './components/UnlabelledMeasurements';
 import { EmptyState } from '@/components/EmptyState';
 import { IconBadge } from '@/components/Icon';
 import { QueryView } from '@/components/QueryView';
@@ -46,7 +46,7 @@ function TrendCards({
     <>
       <ChartCard trend={trend} headline={headline} />
       {isUnlabelledUnits(series) ? (
-        <UnlabelledEntries entries={trend.entries} />
+        <UnlabelledMeasurements measurements={trend.measurements} />
       ) : (
         <>
           <StatisticsGrid scaleType={series.scaleType} statistics={statistics} />

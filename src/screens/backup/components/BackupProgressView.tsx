@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { ProgressBar } from '@/components/ProgressBar';
 import { Text } from '@/components/Text';
-import { formatEntryCount, formatInteger } from '@/domain/text/count';
+import { formatMeasurementCount, formatInteger } from '@/domain/text/count';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { BackupProgress } from '@/services/backupProgress';
 
@@ -24,7 +24,7 @@ export function BackupProgressView({ progress }: { progress: BackupProgress }): 
       <Text variant="caption" className="tabular-nums">
         {totalCount === 0
           ? 'One moment'
-          : `${formatInteger(completedCount)} of ${formatEntryCount(totalCount)}`}
+          : `${formatInteger(completedCount)} of ${formatMeasurementCount(totalCount)}`}
       </Text>
     </View>
   );

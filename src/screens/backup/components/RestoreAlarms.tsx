@@ -7,7 +7,7 @@ import { Text } from '@/components/Text';
 import { Toggle } from '@/components/Toggle';
 import { ScaleTags } from '@/components/scales/ScaleTags';
 import { getAlarmTitle, ALARM_LIMIT_MESSAGE } from '@/domain/alarms/alarm';
-import { NEVER_RINGS_MESSAGE } from '@/domain/alarms/alarmValidation';
+import { NEVER_FIRES_MESSAGE } from '@/domain/alarms/alarmValidation';
 import { describeSchedule } from '@/domain/alarms/describeSchedule';
 import { findNextOccurrence } from '@/domain/alarms/recurrence';
 import type { BackupAlarm } from '@/domain/backup/backup';
@@ -24,7 +24,7 @@ interface AlarmPreviewProps {
 function AlarmPreview({ alarm, onChange }: AlarmPreviewProps): ReactNode {
   const localTime = useLocalTime();
   const title = getAlarmTitle(alarm);
-  const canRing = findNextOccurrence(alarm, localTime) !== null;
+  const canFire = findNextOccurrence(alarm, localTime) !== null;
   return (
     <Card>
       <View className="flex-row items-center gap-3">
@@ -32,7 +32,7 @@ function AlarmPreview({ alarm, onChange }: AlarmPreviewProps): ReactNode {
           <Text variant="heading">{title}</Text>
           <Text variant="caption">{describeSchedule(alarm, localTime)}</Text>
         </View>
-        {onChange && canRing ? (
+        {onChange && canFire ? (
           <Toggle label={`${title} alarm`} isOn={alarm.enabled} onChange={onChange} />
         ) : (
           <Text variant="label" className="text-muted">
@@ -41,7 +41,7 @@ function AlarmPreview({ alarm, onChange }: AlarmPreviewProps): ReactNode {
         )}
       </View>
       <ScaleTags scaleTypes={alarm.scaleTypes} />
-      {!canRing && <Text variant="caption">{NEVER_RINGS_MESSAGE}</Text>}
+      {!canFire && <Text variant="caption">{NEVER_FIRES_MESSAGE}</Text>}
     </Card>
   );
 }

@@ -9,25 +9,25 @@ import { Touchable } from '@/components/Touchable';
 import { SCALE_APPEARANCE } from '@/components/scales/scaleAppearance';
 import { SCALE_TYPES, type ScaleType } from '@/domain/scales/scaleType';
 import { SCALES } from '@/domain/scales/scales';
-import { formatEntryCount } from '@/domain/text/count';
+import { formatMeasurementCount } from '@/domain/text/count';
 
 interface FileRowProps {
   scaleType: ScaleType;
-  entryCount: number;
+  measurementCount: number;
   isSelected: boolean;
   onPress: () => void;
 }
 
-function FileRow({ scaleType, entryCount, isSelected, onPress }: FileRowProps): ReactNode {
+function FileRow({ scaleType, measurementCount, isSelected, onPress }: FileRowProps): ReactNode {
   const { label } = SCALES[scaleType];
   const appearance = SCALE_APPEARANCE[scaleType];
-  const countText = formatEntryCount(entryCount);
+  const countText = formatMeasurementCount(measurementCount);
   return (
     <Touchable
       role="checkbox"
       aria-label={`${label}, ${countText}`}
       aria-checked={isSelected}
-      disabled={entryCount === 0}
+      disabled={measurementCount === 0}
       onPress={onPress}
       className="flex-row items-center gap-3 border-t border-separator py-2"
     >
@@ -44,7 +44,7 @@ function FileRow({ scaleType, entryCount, isSelected, onPress }: FileRowProps): 
 }
 
 interface FilesCardProps {
-  entryCounts: Record<ScaleType, number>;
+  measurementCounts: Record<ScaleType, number>;
   availableTypes: ScaleType[];
   selectedTypes: ScaleType[];
   onToggle: (scaleType: ScaleType) => void;
@@ -52,7 +52,7 @@ interface FilesCardProps {
 }
 
 export function FilesCard(props: FilesCardProps): ReactNode {
-  const { entryCounts, availableTypes, selectedTypes, onToggle, onToggleAll } = props;
+  const { measurementCounts, availableTypes, selectedTypes, onToggle, onToggleAll } = props;
   const isAllSelected = selectedTypes.length > 0 && selectedTypes.length === availableTypes.length;
   const emptyTypes = SCALE_TYPES.filter((scaleType) => !availableTypes.includes(scaleType));
   return (
@@ -76,7 +76,7 @@ export function FilesCard(props: FilesCardProps): ReactNode {
           <FileRow
             key={scaleType}
             scaleType={scaleType}
-            entryCount={entryCounts[scaleType]}
+            measurementCount={measurementCounts[scaleType]}
             isSelected={selectedTypes.includes(scaleType)}
             onPress={() => onToggle(scaleType)}
           />

@@ -4,7 +4,7 @@ import { HeroBackground } from '@/components/HeroBackground';
 import { Text } from '@/components/Text';
 import { findDayRangeError, formatExportRange } from '@/domain/export/exportRange';
 import type { ScaleType } from '@/domain/scales/scaleType';
-import { formatCount, formatEntryCount } from '@/domain/text/count';
+import { formatCount, formatMeasurementCount } from '@/domain/text/count';
 import type { DayRange, EpochDay } from '@/domain/time/localTime';
 import { formatInstant } from '@/domain/time/timeFormat';
 import { useLocalTime } from '@/hooks/useLocalTime';
@@ -13,21 +13,27 @@ import { useSettings } from '@/hooks/useServices';
 interface SummaryCardProps {
   scaleTypes: ScaleType[];
   dayRange?: DayRange;
-  entryCounts: Record<ScaleType, number>;
+  measurementCounts: Record<ScaleType, number>;
 }
 
 function describeRequest(
-  { scaleTypes, dayRange, entryCounts }: SummaryCardProps,
+  { scaleTypes, dayRange, measurementCounts }: SummaryCardProps,
   today: EpochDay,
 ): [title: string, detail: string] {
   if (findDayRangeError(dayRange) !== null) return ['No entries', 'Check the dates below'];
-  if (Object.values(entryCounts).every((count) => count === 0)) {
+  if (Object.values(measurementCounts).every((count) => count === 0)) {
     return ['No entries', 'Try a longer date range'];
   }
   if (scaleTypes.length === 0) return ['No files', 'Tick at least one below'];
-  const entryCount = scaleTypes.reduce((sum, scaleType) => sum + entryCounts[scaleType], 0);
+  const measurementCount = scaleTypes.reduce(
+    (sum, scaleType) => sum + measurementCounts[scaleType],
+    0,
+  );
   const dates = dayRange === undefined ? 'all dates' : formatExportRange(dayRange, today);
-  return [formatEntryCount(entryCount), `${formatCount(scaleTypes.length, 'CSV file')}, ${dates}`];
+  return [
+    formatMeasurementCount(measurementCount),
+    `${formatCount(scaleTypes.length, 'CSV file')}, ${dates}`,
+  ];
 }
 
 export function SummaryCard(props: SummaryCardProps): ReactNode {

@@ -12,7 +12,7 @@ import type { ExportRequest } from '@/services/exportFiles';
 interface DiaryCounts {
   /** The range that was counted, which lags behind the chosen one while a query runs. */
   dayRange?: DayRange;
-  entryCounts: Record<ScaleType, number>;
+  measurementCounts: Record<ScaleType, number>;
   isDiaryEmpty: boolean;
 }
 
@@ -37,10 +37,12 @@ export function useExportForm(): ExportForm {
 
   const query = useDiaryQuery(['measurements', 'exportCounts', dayRange], async () => ({
     dayRange,
-    entryCounts: await exporter.countEntries(dayRange),
+    measurementCounts: await exporter.countMeasurements(dayRange),
     isDiaryEmpty: (await measurements.listFrequentScaleTypes()).length === 0,
   }));
-  const availableTypes = SCALE_TYPES.filter((type) => (query.data?.entryCounts[type] ?? 0) > 0);
+  const availableTypes = SCALE_TYPES.filter(
+    (type) => (query.data?.measurementCounts[type] ?? 0) > 0,
+  );
   const scaleTypes = availableTypes.filter((type) => checkedTypes?.includes(type) ?? true);
 
   return {

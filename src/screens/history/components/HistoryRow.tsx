@@ -28,7 +28,7 @@ export function HistoryRow({ item }: { item: HistoryItem }): ReactNode {
   const { amount, suffix, meaning } = summarizeValue(value);
   return (
     <Touchable
-      onPress={() => navigation.navigate('EntryDetail', { measurement })}
+      onPress={() => navigation.navigate('MeasurementDetail', { measurement })}
       className={cn(
         'flex-row gap-3 bg-surface pl-4',
         isFirst && 'rounded-t-3xl',

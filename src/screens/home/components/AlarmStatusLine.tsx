@@ -20,7 +20,7 @@ interface StatusDisplay {
 
 function describeStatus(status: AlarmStatus, localTime: LocalTime): StatusDisplay {
   if (status.type === 'off') return { icon: BellOff, color: 'muted', text: 'Off' };
-  if (status.type === 'neverRings') {
+  if (status.type === 'neverFires') {
     const detail = 'All of its times fall in quiet hours or on quiet days.';
     return { icon: BellOff, color: 'warning', text: 'Off: it would never ring', detail };
   }
@@ -28,7 +28,7 @@ function describeStatus(status: AlarmStatus, localTime: LocalTime): StatusDispla
   const next = `Next: ${nextTime}`;
   const missed = `Would ring: ${nextTime}`;
   switch (status.type) {
-    case 'ringing':
+    case 'scheduled':
       return { icon: Bell, color: 'accent', text: next };
     case 'limited': {
       const until = formatInstant(status.scheduledUntil, localTime);

@@ -22,7 +22,7 @@ interface NextPrompt {
 function findNextPrompt(alarmStatuses: AlarmWithStatus[]): NextPrompt | undefined {
   return alarmStatuses
     .flatMap(({ alarm, status }) =>
-      status.type === 'ringing' || status.type === 'limited'
+      status.type === 'scheduled' || status.type === 'limited'
         ? [{ alarm, fireAt: status.nextFireAt }]
         : [],
     )

@@ -10,7 +10,7 @@ import {
   type SessionPage,
 } from '@/domain/measurements/session';
 import { SCALES } from '@/domain/scales/scales';
-import { formatEntryCount } from '@/domain/text/count';
+import { formatMeasurementCount } from '@/domain/text/count';
 import { useAction } from '@/hooks/useAction';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useServices } from '@/hooks/useServices';
@@ -54,7 +54,8 @@ export function useSession({ navigation, route }: StackScreenProps<'Session'>): 
       const answers = listAnswers(store.getState().pages);
       await measurements.saveSession({ answers, prompt, takenTime });
       if (prompt !== null) void scheduler.syncNotifications();
-      if (answers.length > 0) showToast('success', `${formatEntryCount(answers.length)} saved`);
+      if (answers.length > 0)
+        showToast('success', `${formatMeasurementCount(answers.length)} saved`);
       setIsSaved(true);
     },
     'Your answers couldn’t be saved. They are still here, so please try again.',

@@ -10,7 +10,7 @@ export function DistributionChart(props: { trend: Trend; isCompact?: boolean }):
     <CategoryChart
       scaleType={trend.series.scaleType}
       categories={listValueCategories(trend)}
-      axis={createCountAxis(trend.valueCounts.map(({ entryCount }) => entryCount))}
+      axis={createCountAxis(trend.valueCounts.map(({ measurementCount }) => measurementCount))}
       isCompact={isCompact}
     />
   );

@@ -18,7 +18,7 @@ export function StatisticsGrid({ scaleType, statistics }: StatisticsGridProps): 
     [`Lowest${noun}`]: formatAmount(scaleType, statistics.min),
     [`Highest${noun}`]: formatAmount(scaleType, statistics.max),
     [`Average${noun}`]: formatAmount(scaleType, statistics.average),
-    Entries: formatInteger(statistics.entryCount),
+    Entries: formatInteger(statistics.measurementCount),
   };
   return (
     <View className="flex-row flex-wrap gap-3">

@@ -10,7 +10,7 @@ import { Card, CardHeader } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { Touchable } from '@/components/Touchable';
 import { SCALE_APPEARANCE } from '@/components/scales/scaleAppearance';
-import { formatEntryCount } from '@/domain/text/count';
+import { formatMeasurementCount } from '@/domain/text/count';
 import { formatDate } from '@/domain/time/timeFormat';
 import { getChartType } from '@/domain/trends/chartType';
 import { getHeadline } from '@/domain/trends/describeTrend';
@@ -27,7 +27,7 @@ export function TrendCard({ trend }: { trend: Trend }): ReactNode {
   const caption =
     timeline.lastDay < today
       ? `Last recorded ${formatDate(series.lastDay, today)}`
-      : formatEntryCount(statistics?.entryCount ?? 0);
+      : formatMeasurementCount(statistics?.measurementCount ?? 0);
   return (
     <Card className="p-0">
       <Touchable

@@ -36,7 +36,7 @@ function HourRow({ label, quantityName, hour, onChange }: HourRowProps): ReactNo
   );
 }
 
-export function QuietHoursCard({ form, onChange }: AlarmFormProps): ReactNode {
+export function MaskedHoursCard({ form, onChange }: AlarmFormProps): ReactNode {
   const { maskFromHour, maskToHour } = form;
   const hasMask = maskFromHour !== null && maskToHour !== null;
   return (

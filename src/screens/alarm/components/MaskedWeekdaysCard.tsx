@@ -11,7 +11,7 @@ import { formatWeekday } from '@/domain/time/timeFormat';
 import { useLocalTime } from '@/hooks/useLocalTime';
 import { toggleItem } from '@/lib/toggleItem';
 
-export function QuietDaysCard({ form, onChange }: AlarmFormProps): ReactNode {
+export function MaskedWeekdaysCard({ form, onChange }: AlarmFormProps): ReactNode {
   const { firstWeekday } = useLocalTime();
   const { maskedWeekdays } = form;
   return (

@@ -21,7 +21,9 @@ import { useShowToast } from '@/hooks/useShowToast';
 import { StackLayout } from '@/layouts/Stack.layout';
 import type { StackScreenProps } from '@/navigation/routes';
 
-export function EntryDetailScreen({ route }: StackScreenProps<'EntryDetail'>): ReactNode {
+export function MeasurementDetailScreen({
+  route,
+}: StackScreenProps<'MeasurementDetail'>): ReactNode {
   const { measurement } = route.params;
   const { value, note, takenAt, utcOffsetMinutes } = measurement;
   const { measurements, adapters } = useServices();
@@ -49,7 +51,7 @@ export function EntryDetailScreen({ route }: StackScreenProps<'EntryDetail'>): R
     { isOnce: true },
   );
 
-  const deleteEntry = useAction(async () => {
+  const deleteMeasurement = useAction(async () => {
     const choice = await showDialog({
       title: 'Delete this entry?',
       message: 'This can’t be undone.',
@@ -95,7 +97,7 @@ export function EntryDetailScreen({ route }: StackScreenProps<'EntryDetail'>): R
           icon={Trash}
           variant="danger"
           className="mt-4"
-          onPress={deleteEntry.run}
+          onPress={deleteMeasurement.run}
         />
       </View>
     </StackLayout>

@@ -6,14 +6,18 @@ import type { Measurement } from '@/domain/measurements/measurement';
 import { HistoryRow } from '@/screens/history/components/HistoryRow';
 import { listHistoryItems } from '@/screens/history/historyItems';
 
-export function UnlabelledEntries({ entries }: { entries: Measurement[] }): ReactNode {
+export function UnlabelledMeasurements({
+  measurements,
+}: {
+  measurements: Measurement[];
+}): ReactNode {
   return (
     <View>
       <SectionHeading>Entries</SectionHeading>
       <Text variant="caption" className="px-1">
         These could be of different things, so they are never added up. Open one to say what it was.
       </Text>
-      {listHistoryItems(entries).map((item) => (
+      {listHistoryItems(measurements).map((item) => (
         <HistoryRow key={item.key} item={item} />
       ))}
     </View>

@@ -63,7 +63,7 @@ export function AnswerGrid(props: AnswerGroupProps & { rows: AnswerOption[][] })
                 aria-checked={isSelected}
                 aria-label={`${value}, ${label}`}
                 onPress={() => selectAnswer(value)}
-                className="flex-1 items-center rounded-2xl bg-surface px-0.5 py-1.5 shadow-surface xs:py-3"
+                className="flex-1 items-center rounded-2xl bg-surface px-1 py-1.5 shadow-surface xs:py-3"
                 style={isSelected && { backgroundColor: color }}
               >
                 <Text variant="numeral" className={cn(isSelected && 'text-on-scale')}>

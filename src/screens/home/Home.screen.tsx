@@ -48,7 +48,7 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactNode {
               </Card>
             ) : (
               <>
-                <View className="flex-row items-center justify-between">
+                <View className="mt-1 flex-row flex-wrap items-start justify-between">
                   <SectionHeading>Alarms</SectionHeading>
                   <Button {...addAlarmAction} variant="tinted" size="small" />
                 </View>

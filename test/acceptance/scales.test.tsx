@@ -95,3 +95,13 @@ describe('blood pressure', () => {
     ]);
   });
 });
+
+test('a questionnaire result says when the previous result cannot be read', async () => {
+  const phone = await launchApp();
+  await startSession('Life satisfaction');
+  jest.spyOn(phone.database, 'selectRows').mockRejectedValue(new Error('injected fault'));
+
+  await answerLifeSatisfaction([5, 5, 5, 5, 5]);
+
+  expect(screen.getByText('Your previous result couldn’t be loaded.')).toBeOnTheScreen();
+});

@@ -63,9 +63,11 @@ function ScoreChange({
 }: ScoreProps & { takenAt: number | null }): ReactNode {
   const { measurements } = useServices();
   const { today } = useLocalTime();
-  const { data: previous } = useDiaryQuery(['measurements', 'previous', scaleType, takenAt], () =>
-    measurements.findPrevious(scaleType, takenAt),
+  const { data: previous, isError } = useDiaryQuery(
+    ['measurements', 'previous', scaleType, takenAt],
+    () => measurements.findPrevious(scaleType, takenAt),
   );
+  if (isError) return <Text variant="caption">Your previous result couldn’t be loaded.</Text>;
   if (previous === undefined) return null;
   const text =
     previous !== null && 'items' in previous.value

@@ -27,12 +27,15 @@ test('an alarm prompts, and its answer is in History after a reload', async ({ p
 });
 
 test('an alarm fires in real time', async ({ preview }) => {
-  const clockOffsetMs = Date.parse('2027-01-11T10:29:40+01:00') - Date.now();
-  await preview.openSample({ clockOffsetMs });
+  await preview.open({ permission: 'granted' });
+  await preview.press('Add alarm');
+  await preview.press('Energy', 'checkbox');
+  await preview.fill('Interval', '1');
+  await preview.press('Minutes', 'radio');
 
-  await expect(
-    preview.getByRole('button', /^(Notification: Coffee|Answer Coffee)$/).first(),
-  ).toBeVisible({ timeout: 40_000 });
+  await preview.press('Save');
+
+  await expect(preview.getByRole('button', /^Notification: /)).toBeVisible({ timeout: 75_000 });
 });
 
 test('focus moves through the blood pressure fields by itself', async ({ preview, page }) => {

@@ -11,7 +11,7 @@ async function createDocument() {
   const createFile = jest.fn(() => file);
   Directory.pickDirectoryAsync.mockResolvedValue({ createFile });
   const directory = await expoDocumentPicker.pickDirectory();
-  return { file, createFile, directory, document: await directory.createFile('backup.json') };
+  return { file, createFile, directory, backupFile: await directory.createFile('backup.json') };
 }
 
 test('creates a JSON file through the picked directory', async () => {
@@ -20,26 +20,26 @@ test('creates a JSON file through the picked directory', async () => {
 });
 
 test('writes without append mode', async () => {
-  const { file, document } = await createDocument();
-  await document.writeText('a');
+  const { file, backupFile } = await createDocument();
+  await backupFile.writeText('a');
   expect(file.write.mock.calls).toEqual([['a']]);
 });
 
 test('deletes the created file', async () => {
-  const { file, document } = await createDocument();
-  await document.delete();
+  const { file, backupFile } = await createDocument();
+  await backupFile.delete();
   expect(file.delete).toHaveBeenCalledTimes(1);
 });
 
 test('turns the synchronous errors of createFile and write into rejections', async () => {
-  const { file, createFile, directory, document } = await createDocument();
+  const { file, createFile, directory, backupFile } = await createDocument();
   const throwError = () => {
     throw new Error('Native failure');
   };
   createFile.mockImplementation(throwError);
   file.write.mockImplementation(throwError);
   await expect(directory.createFile('backup.json')).rejects.toThrow('Native failure');
-  await expect(document.writeText('a')).rejects.toThrow('Native failure');
+  await expect(backupFile.writeText('a')).rejects.toThrow('Native failure');
 });
 
 test.each(['ERR_PICKER_CANCELLED', 'ERR_FILE_PICKING_CANCELLED'])(

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { HeroBackground } from '@/components/HeroBackground';
+import { HeroSurface } from '@/components/HeroSurface';
 import { Text } from '@/components/Text';
 import { findDayRangeError, formatExportRange } from '@/domain/export/exportRange';
 import type { ScaleType } from '@/domain/scales/scaleType';
@@ -42,15 +42,14 @@ export function SummaryCard(props: SummaryCardProps): ReactNode {
   const [title, detail] = describeRequest(props, localTime.today);
   return (
     <View className="gap-2">
-      <View className="overflow-hidden rounded-3xl bg-hero-start">
-        <HeroBackground />
+      <HeroSurface>
         <View accessible className="p-5 pr-9 pb-6">
           <Text variant="largeTitle" className="text-on-hero tabular-nums">
             {title}
           </Text>
           <Text className="font-medium text-on-hero">{detail}</Text>
         </View>
-      </View>
+      </HeroSurface>
       <Text variant="caption" className="px-5">
         {lastExportAt === null
           ? 'No export prepared yet'

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { AlarmWithStatus } from '../hooks/useAlarmStatuses';
 import { Button } from '@/components/Button';
-import { HeroBackground } from '@/components/HeroBackground';
+import { HeroSurface } from '@/components/HeroSurface';
 import { Text } from '@/components/Text';
 import type { Alarm } from '@/domain/alarms/alarm';
 import { SCALES } from '@/domain/scales/scales';
@@ -53,8 +53,7 @@ export function HeroCard({ alarmStatuses }: { alarmStatuses: AlarmWithStatus[] }
   const navigation = useNavigation();
   const nextPrompt = findNextPrompt(alarmStatuses);
   return (
-    <View className="overflow-hidden rounded-3xl bg-hero-start">
-      <HeroBackground />
+    <HeroSurface>
       <View className="gap-5 p-5">
         <View accessible className="pr-5">
           {nextPrompt ? (
@@ -78,6 +77,6 @@ export function HeroCard({ alarmStatuses }: { alarmStatuses: AlarmWithStatus[] }
           onPress={() => navigation.navigate('MeasureNow')}
         />
       </View>
-    </View>
+    </HeroSurface>
   );
 }

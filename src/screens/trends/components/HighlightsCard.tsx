@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { HeroBackground } from '@/components/HeroBackground';
+import { HeroSurface } from '@/components/HeroSurface';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { SCALE_APPEARANCE } from '@/components/scales/scaleAppearance';
@@ -21,8 +21,7 @@ export function HighlightsCard({ period, trends }: HighlightsCardProps): ReactNo
   const dayCount = PERIOD_DAY_COUNTS[period];
   const highlights = listLargestChanges(trends.filter(({ timeline }) => timeline.lastDay >= today));
   return (
-    <View className="overflow-hidden rounded-3xl bg-hero-start">
-      <HeroBackground />
+    <HeroSurface>
       <View className="gap-1 p-3">
         <View className="p-2 pr-8">
           <Text variant="title" role="heading" className="text-on-hero">
@@ -54,6 +53,6 @@ export function HighlightsCard({ period, trends }: HighlightsCardProps): ReactNo
           </View>
         )}
       </View>
-    </View>
+    </HeroSurface>
   );
 }

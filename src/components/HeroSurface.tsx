@@ -9,7 +9,7 @@ const GAUGE_TICKS = Array.from(
 ).join('');
 
 /** Water rising against a tide gauge. It stretches to fill its parent. */
-export function HeroBackground(): ReactNode {
+function HeroBackground(): ReactNode {
   const gradientId = useId();
   const lineColor = useColor('on-hero');
   return (
@@ -26,6 +26,16 @@ export function HeroBackground(): ReactNode {
         <Path d="M0 138c70-20 120 10 190-12s110-44 170-32v106H0z" fill={lineColor} opacity={0.08} />
         <Path d="M0 150c60 14 120-14 190-8s110-28 170-20v78H0z" fill={lineColor} opacity={0.1} />
       </Svg>
+    </View>
+  );
+}
+
+/** The teal card at the top of a tab. */
+export function HeroSurface({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <View className="overflow-hidden rounded-3xl bg-hero-start">
+      <HeroBackground />
+      {children}
     </View>
   );
 }

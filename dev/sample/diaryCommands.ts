@@ -1,4 +1,5 @@
 import { createConnection } from '@/database/connection';
+import { readTime } from '@/platform/clock';
 import type { Database } from '@/platform/database';
 import { previewClock } from '../adapters/clock';
 import { usePreviewStore, type DiaryCommand } from '../previewStore';
@@ -22,7 +23,7 @@ export async function runPendingCommand(database: Database): Promise<void> {
     usePreviewStore.setState(usePreviewStore.getInitialState());
     return;
   }
-  const time = { nowEpochMs: previewClock.getNowEpochMs(), timeZone: previewClock.getTimeZone() };
+  const time = readTime(previewClock);
   const diary =
     command.type === 'sample'
       ? generateSampleDiary(time)

@@ -1,3 +1,4 @@
+import { selectAlarm } from '@/database/alarm.repository';
 import { getAlarmStatus } from '@/domain/alarms/alarmStatus';
 import { ValidationError } from '@/domain/validationError';
 import { buildAlarmSettings } from '@test/fakes/records';
@@ -16,7 +17,7 @@ test.each([
 ])('the name %j is stored as %j', async (name, expected) => {
   const id = await phone.saveAlarm({ name });
 
-  expect((await phone.alarms.getAlarm(id)).name).toBe(expected);
+  expect((await selectAlarm(phone.database, id)).name).toBe(expected);
 });
 
 test('an edit keeps createdAt and sets updatedAt', async () => {
@@ -60,7 +61,7 @@ test('an edit does not recreate a deleted alarm', async () => {
 test('a save resolves while its sync is running, and the alarm does not look failed', async () => {
   jest.spyOn(phone.notifier, 'schedule').mockReturnValue(new Promise(() => undefined));
 
-  const alarm = await phone.alarms.getAlarm(await phone.saveAlarm());
+  const alarm = await selectAlarm(phone.database, await phone.saveAlarm());
 
   expect(getAlarmStatus(alarm, { ...phone.clock, isPermissionGranted: true }).type).toBe(
     'scheduled',

@@ -16,14 +16,13 @@ import {
 } from '@/domain/alarms/alarm';
 import { findAlarmError } from '@/domain/alarms/alarmValidation';
 import { getNextUpdatedAt } from '@/domain/updatedAt';
-import { ValidationError } from '@/domain/validationError';
+import { assertNoError, ValidationError } from '@/domain/validationError';
 import { readTime } from '@/platform/clock';
 import type { Database } from '@/platform/database';
 
 /** A write resolves after its commit and does not wait for the sync that it starts. */
 export interface AlarmService {
   listAlarms(): Promise<Alarm[]>;
-  getAlarm(id: string): Promise<Alarm | null>;
   /** Creates an alarm if `alarmId` is null. */
   saveAlarm(settings: AlarmSettings, alarmId: string | null): Promise<Alarm>;
   setAlarmEnabled(id: string, enabled: boolean): Promise<void>;
@@ -50,8 +49,7 @@ export function createAlarmService(
   scheduler: SchedulerService,
 ): AlarmService {
   function assertValid(settings: AlarmSettings): void {
-    const message = findAlarmError(settings, readTime(clock));
-    if (message !== null) throw new ValidationError(message);
+    assertNoError(findAlarmError(settings, readTime(clock)));
   }
 
   async function commitChange<Result>(
@@ -81,7 +79,6 @@ export function createAlarmService(
 
   return {
     listAlarms: () => connection.runQuery(selectAlarms),
-    getAlarm: (id) => connection.runQuery((database) => selectAlarm(database, id)),
     saveAlarm: (input, alarmId) =>
       commitChange(async (database) => {
         const settings = { ...input, name: input.name?.trim() || null };

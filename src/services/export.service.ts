@@ -9,7 +9,7 @@ import type { ScaleType } from '@/domain/scales/scaleType';
 import { DAY_MS } from '@/domain/time/duration';
 import { getEpochDay, toIsoDate, type DayRange } from '@/domain/time/localTime';
 import { toLocalMs } from '@/domain/time/timeZone';
-import { ValidationError } from '@/domain/validationError';
+import { assertNoError, ValidationError } from '@/domain/validationError';
 import { DiskFullError } from '@/platform/fileStore';
 
 /** `prepared` means that the composer or share sheet had the files, not that they were sent. */
@@ -47,8 +47,7 @@ export function createExportService(context: ServiceContext): ExportService {
     controls: ExportControls,
     deliverFiles: (files: [CsvFile, ...CsvFile[]], directory: string) => Promise<ExportOutcome>,
   ): Promise<ExportOutcome> {
-    const rangeError = findDayRangeError(request.dayRange);
-    if (rangeError !== null) throw new ValidationError(rangeError);
+    assertNoError(findDayRangeError(request.dayRange));
 
     const startedAt = clock.getNowEpochMs();
     const directory = `${EXPORTS_DIRECTORY}/${startedAt}_${device.createId()}`;

@@ -21,7 +21,7 @@ import {
 import type { Answer, Prompt } from '@/domain/measurements/session';
 import type { ScaleType } from '@/domain/scales/scaleType';
 import { getNextUpdatedAt } from '@/domain/updatedAt';
-import { ValidationError } from '@/domain/validationError';
+import { assertNoError, ValidationError } from '@/domain/validationError';
 
 interface CompletedSession {
   answers: Answer[];
@@ -44,10 +44,6 @@ export interface MeasurementService {
 }
 
 const PAGE_ROW_COUNT = 60;
-
-function assertNoError(message: string | null): void {
-  if (message !== null) throw new ValidationError(message);
-}
 
 export function createMeasurementService(context: ServiceContext): MeasurementService {
   const { connection, dataChanges } = context;

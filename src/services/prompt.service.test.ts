@@ -1,3 +1,4 @@
+import { selectAlarm } from '@/database/alarm.repository';
 import { MINUTE_MS } from '@/domain/time/duration';
 import {
   createAlarmHarness,
@@ -20,7 +21,7 @@ async function tapNotification(index = 0) {
 }
 
 async function dismissPendingPrompt(id) {
-  await phone.alarms.dismissPrompt(id, (await phone.alarms.getAlarm(id)).pendingPromptAt);
+  await phone.alarms.dismissPrompt(id, (await selectAlarm(phone.database, id)).pendingPromptAt);
   await flushPromises();
 }
 

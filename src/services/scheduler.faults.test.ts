@@ -1,4 +1,4 @@
-import { upsertAlarms } from '@/database/alarm.repository';
+import { selectAlarm, upsertAlarms } from '@/database/alarm.repository';
 import { buildAlarm, buildAlarmSettings } from '@test/fakes/records';
 import {
   createAlarmHarness,
@@ -35,7 +35,7 @@ test('the next open retries a failed request', async () => {
 
   await phone.foregroundApp();
 
-  const { scheduledNotificationId, nextFireAt } = await phone.alarms.getAlarm(id);
+  const { scheduledNotificationId, nextFireAt } = await selectAlarm(phone.database, id);
   expect(phone.notifier.requests.get(scheduledNotificationId).dueAt).toBe(nextFireAt);
 });
 
@@ -82,7 +82,7 @@ test('an edit during a sync wins, and the outdated sync stores nothing', async (
   jest.spyOn(phone.notifier, 'schedule').mockImplementationOnce(async (...parameters) => {
     await phone.alarms.saveAlarm(buildAlarmSettings({ ...DAILY, startAt: '2027-01-11T07:00' }), id);
     phone.context.dataChanges.subscribe(async () =>
-      storedTimes.push(phone.toLocalTime((await phone.alarms.getAlarm(id)).nextFireAt)),
+      storedTimes.push(phone.toLocalTime((await selectAlarm(phone.database, id)).nextFireAt)),
     );
     return schedule(...parameters);
   });
@@ -126,7 +126,7 @@ test('a sync disables a stored alarm that has no occurrence', async () => {
 
   await phone.scheduler.syncNotifications();
 
-  expect(await phone.alarms.getAlarm(alarm.id)).toEqual({ ...alarm, enabled: false });
+  expect(await selectAlarm(phone.database, alarm.id)).toEqual({ ...alarm, enabled: false });
 });
 
 test("clearing yesterday's notification spares today's, delivered during the sync", async () => {

@@ -1,3 +1,4 @@
+import { selectAlarm } from '@/database/alarm.repository';
 import { createAlarmHarness, DAILY, installFakeTimers } from '@test/support/alarmHarness';
 
 installFakeTimers();
@@ -71,7 +72,7 @@ test('a fire advances nextFireAt and leaves updatedAt alone', async () => {
 
   await phone.advanceTo('2027-01-11T11:00');
 
-  expect(await phone.alarms.getAlarm(id)).toMatchObject({
+  expect(await selectAlarm(phone.database, id)).toMatchObject({
     nextFireAt: phone.toEpochMs('2027-01-11T13:00'),
     updatedAt: phone.toEpochMs('2027-01-11T09:00'),
   });
@@ -80,7 +81,7 @@ test('a fire advances nextFireAt and leaves updatedAt alone', async () => {
 test('scheduledUntil is the last date request', async () => {
   const id = await phone.saveAlarm({ intervalValue: 1, intervalUnit: 'min' });
 
-  expect((await phone.alarms.getAlarm(id)).scheduledUntil).toBe(
+  expect((await selectAlarm(phone.database, id)).scheduledUntil).toBe(
     phone.toEpochMs('2027-01-11T10:03'),
   );
 });

@@ -1,3 +1,4 @@
+import { selectAlarm } from '@/database/alarm.repository';
 import { MINUTE_MS } from '@/domain/time/duration';
 import { toLocalDateTime } from '@/domain/time/localTime';
 import { toEpochMs, toLocalMs } from '@/domain/time/timeZone';
@@ -93,7 +94,7 @@ export async function createAlarmHarness(platform = 'ios') {
     },
 
     async getPendingTime(alarmId) {
-      const { pendingPromptAt } = await harness.alarms.getAlarm(alarmId);
+      const { pendingPromptAt } = await selectAlarm(adapters.database, alarmId);
       return pendingPromptAt === null ? null : harness.toLocalTime(pendingPromptAt);
     },
   };

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { createAlarmForm, toAlarmForm, toAlarmSettings, type AlarmFormProps } from '../alarmForm';
 import { useShowDialog } from '@/components/DialogProvider';
 import { getAlarmTitle, type Alarm, type AlarmSettings } from '@/domain/alarms/alarm';
@@ -34,7 +34,7 @@ export function useAlarmEditor(alarm: Alarm | null): AlarmEditor {
   );
   const [form, setForm] = useState(initialForm);
   const [refusalCount, setRefusalCount] = useState(0);
-  const settings = useMemo(() => toAlarmSettings(form), [form]);
+  const settings = toAlarmSettings(form);
   const errors = findAlarmErrors(settings, localTime);
   const hasChanges = JSON.stringify(form) !== JSON.stringify(initialForm);
   const closeEditor = useDiscardGuard(hasChanges);

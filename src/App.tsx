@@ -28,9 +28,9 @@ const HERO_UI_CONFIG: HeroUINativeConfig = {
   toast: {
     // On iOS the overlay would take VoiceOver's focus each time that a toast appears.
     disableFullWindowOverlay: true,
-    // The margins keep a toast off the buttons of the header and the footer.
+    // The margin keeps a toast off the buttons of the header.
     contentWrapper: (toasts) => (
-      <View className="pointer-events-box-none my-18 flex-1">{toasts}</View>
+      <View className="pointer-events-box-none mt-18 flex-1">{toasts}</View>
     ),
   },
 };

@@ -21,12 +21,21 @@ export function joinConditions(conditions: SqlCondition[]): SqlCondition {
 }
 
 export function buildFilterCondition(filter: MeasurementFilter): SqlCondition {
-  const { scaleType, dayRange, noteQuery } = filter;
+  const { scaleType, unitLabels, dayRange, noteQuery } = filter;
   const conditions: SqlCondition[] = [];
   if (scaleType !== undefined) {
     // In a search, the unary plus makes SQLite use measurements_with_note instead of a scale index.
     const column = noteQuery ? '+scale_type' : 'scale_type';
     conditions.push({ sql: `${column} = ?`, parameters: [scaleType] });
+  }
+  if (unitLabels !== undefined) {
+    const labelSql =
+      unitLabels.length === 0 ? 'IS NULL' : `IN (${unitLabels.map(() => '?').join()})`;
+    // The literal matches the WHERE clause of the partial index measurements_by_unit_label.
+    conditions.push({
+      sql: `scale_type = 'units' AND unit_label ${labelSql}`,
+      parameters: unitLabels,
+    });
   }
   if (dayRange !== undefined) {
     const firstMs = dayRange.firstDay * DAY_MS;

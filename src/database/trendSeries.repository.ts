@@ -1,4 +1,4 @@
-import { LOCAL_MS_SQL, type SqlCondition } from './measurementFilter';
+import { LOCAL_MS_SQL, buildFilterCondition, type SqlCondition } from './measurementFilter';
 import { MAX_UTC_OFFSET_MINUTES } from '@/domain/measurements/measurement';
 import type { ScaleType } from '@/domain/scales/scaleType';
 import { MINUTE_MS } from '@/domain/time/duration';
@@ -13,11 +13,9 @@ export function buildSeriesCondition({
   scaleType,
   labelVariants,
 }: Pick<Series, 'scaleType' | 'labelVariants'>): SqlCondition {
-  if (scaleType !== 'units') return { sql: 'scale_type = ?', parameters: [scaleType] };
-  const labelSql =
-    labelVariants.length === 0 ? 'IS NULL' : `IN (${labelVariants.map(() => '?').join()})`;
-  // The literal matches the WHERE clause of the partial index measurements_by_unit_label.
-  return { sql: `scale_type = 'units' AND unit_label ${labelSql}`, parameters: labelVariants };
+  return buildFilterCondition(
+    scaleType === 'units' ? { unitLabels: labelVariants } : { scaleType },
+  );
 }
 
 /** Seeks from each label to the next in the index, where DISTINCT would scan every entry. */

@@ -10,7 +10,8 @@ import type { Period } from '@/domain/trends/period';
 
 export type TabRoutes = {
   Home: undefined;
-  History: { scaleType?: ScaleType; epochDay?: EpochDay } | undefined;
+  /** `unitLabels` narrows a day of units entries to the labels of one trend. */
+  History: { scaleType?: ScaleType; unitLabels?: string[]; epochDay?: EpochDay } | undefined;
   Trends: undefined;
   Export: undefined;
 };

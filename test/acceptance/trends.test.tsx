@@ -216,6 +216,32 @@ test('hard and loose stools do not average to "Typical"', async () => {
   expect(screen.getByText('Average · Most often 1, 7')).toBeOnTheScreen();
 });
 
+describe('a day of a units heat map', () => {
+  async function openCoffeeDay() {
+    await openTrends([buildUnits(2, 'Coffee'), buildUnits(1, 'coffee'), buildUnits(5, 'Wine')]);
+    await openDetail('Coffee');
+    await press(/^Today: 3/);
+  }
+
+  test('opens only the entries of its label, in any case', async () => {
+    await openCoffeeDay();
+
+    expect(screen.getAllByRole('button', { name: /· coffee/i })).toHaveLength(2);
+    expect(screen.queryByRole('button', { name: /· Wine/ })).toBeNull();
+  });
+
+  test.each([
+    ['All', 'radio'],
+    ['Today', 'checkbox'],
+  ])('shows every label again after a press on the "%s" chip', async (label, role) => {
+    await openCoffeeDay();
+
+    await press(label, role);
+
+    expect(screen.getByRole('button', { name: /· Wine/ })).toBeOnTheScreen();
+  });
+});
+
 test('pressing the History tab ends the filter of a heat map day', async () => {
   await openTrends([buildPain(2), buildPain(9, 1)]);
   await openDetail('Pain (0–10)');

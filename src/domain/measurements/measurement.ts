@@ -28,6 +28,8 @@ export interface Measurement extends TakenTime {
 
 export interface MeasurementFilter {
   scaleType?: ScaleType;
+  /** Matches the units measurements that have one of these labels, or no label if it is empty. */
+  unitLabels?: string[];
   /** Matched against each measurement's own local date. */
   dayRange?: DayRange;
   noteQuery?: string;

@@ -12,7 +12,7 @@ import { useFrequentScaleTypes } from '@/hooks/useFrequentScaleTypes';
 import { TabLayout, TabScrollView } from '@/layouts/Tab.layout';
 import type { TabScreenProps } from '@/navigation/routes';
 
-const NO_FILTERS = { scaleType: undefined, epochDay: undefined };
+const NO_FILTERS = { scaleType: undefined, unitLabels: undefined, epochDay: undefined };
 
 /** FlashList renders a row again only if its item or this function changes. */
 function renderRow({ item }: { item: HistoryItem }): ReactElement {
@@ -21,12 +21,12 @@ function renderRow({ item }: { item: HistoryItem }): ReactElement {
 
 function FilteredHistory({ navigation, route }: TabScreenProps<'History'>): ReactNode {
   const { params = {} } = route;
-  const { scaleType, epochDay } = params;
+  const { scaleType, unitLabels, epochDay } = params;
   const [searchText, setSearchText] = useState('');
   const noteQuery = searchText.trim();
   const dayRange = epochDay === undefined ? undefined : { firstDay: epochDay, lastDay: epochDay };
-  const query = useHistoryQuery({ scaleType, dayRange, noteQuery });
-  const isDiaryEmpty = useFrequentScaleTypes()?.length === 0;
+  const query = useHistoryQuery({ scaleType, unitLabels, dayRange, noteQuery });
+  const isDiaryEmpty = useFrequentScaleTypes().data?.length === 0;
   const listRef = useRef<FlashListRef<HistoryItem>>(null);
 
   useEffect(() => listRef.current?.scrollToTop(), [scaleType, noteQuery]);

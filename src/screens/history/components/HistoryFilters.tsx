@@ -24,7 +24,7 @@ interface HistoryFiltersProps {
 
 export function HistoryFilters(props: HistoryFiltersProps): ReactNode {
   const { params, searchText, onParamsChange, onSearchTextChange } = props;
-  const { epochDay } = params;
+  const { epochDay, unitLabels } = params;
   const { today } = useLocalTime();
   // A day opened from Trends comes with its scale, whose chip must be in view without scrolling.
   const scaleTypes = epochDay !== undefined && params.scaleType ? [params.scaleType] : SCALE_TYPES;
@@ -65,20 +65,20 @@ export function HistoryFilters(props: HistoryFiltersProps): ReactNode {
             label={formatDay(epochDay, today)}
             icon={X}
             isSelected
-            onPress={() => onParamsChange({ epochDay: undefined })}
+            onPress={() => onParamsChange({ epochDay: undefined, unitLabels: undefined })}
           />
         )}
         <Chip
           role="radio"
           label="All"
           isSelected={params.scaleType === undefined}
-          onPress={() => onParamsChange({ scaleType: undefined })}
+          onPress={() => onParamsChange({ scaleType: undefined, unitLabels: undefined })}
         />
         {scaleTypes.map((scaleType) => (
           <Chip
             key={scaleType}
             role="radio"
-            label={SCALES[scaleType].label}
+            label={unitLabels?.[0] ?? SCALES[scaleType].label}
             {...SCALE_APPEARANCE[scaleType]}
             isSelected={scaleType === params.scaleType}
             onPress={() => onParamsChange({ scaleType })}

@@ -73,7 +73,11 @@ export function CalendarCard({ trend }: { trend: TrendDetail }): ReactNode {
         </CardHeader>
       </View>
       {dayRange ? (
-        <DayGrid {...gridProps} range={dayRange} />
+        <DayGrid
+          {...gridProps}
+          unitLabels={series.unitLabel === null ? undefined : series.labelVariants}
+          range={dayRange}
+        />
       ) : (
         <View className="flex-row flex-wrap">
           {listMonths({ firstDay: Math.max(firstDay, series.firstDay), lastDay }).map((month) => (

@@ -22,12 +22,14 @@ import { useLocalTime } from '@/hooks/useLocalTime';
 
 interface DayGridProps {
   scaleType: ScaleType;
+  /** The stored forms of a units trend's label. Undefined for the other scales. */
+  unitLabels?: string[];
   heatMap: HeatMap;
   range: DayRange;
 }
 
 function DayCell(props: DayGridProps & { epochDay: EpochDay }): ReactNode {
-  const { scaleType, heatMap, range, epochDay } = props;
+  const { scaleType, unitLabels, heatMap, range, epochDay } = props;
   const navigation = useNavigation();
   const { today } = useLocalTime();
   const colors = useHeatColors(scaleType);
@@ -60,7 +62,7 @@ function DayCell(props: DayGridProps & { epochDay: EpochDay }): ReactNode {
       onPress={() =>
         navigation.navigate(
           'Tabs',
-          { screen: 'History', params: { scaleType, epochDay } },
+          { screen: 'History', params: { scaleType, unitLabels, epochDay } },
           { pop: true },
         )
       }

@@ -16,7 +16,8 @@ export async function runPendingCommand(database: Database): Promise<void> {
   const command = usePreviewStore.getState().pendingCommand;
   if (command === null) return;
   await database.executeScript(
-    'DROP TABLE IF EXISTS measurements; DROP TABLE IF EXISTS alarms; PRAGMA user_version = 0',
+    `DROP TABLE IF EXISTS measurements; DROP TABLE IF EXISTS measurement_counts;
+     DROP TABLE IF EXISTS alarms; PRAGMA user_version = 0`,
   );
   if (command.type === 'reset') {
     localStorage.clear();

@@ -66,14 +66,34 @@ export const MIGRATIONS = [
 
   CREATE INDEX measurements_by_time ON measurements (taken_at);
   CREATE INDEX measurements_by_alarm ON measurements (alarm_id);
+  CREATE INDEX measurements_by_update_time ON measurements (updated_at);
 
   -- These cover the counts, trends and note search, which would otherwise read the whole table.
-  CREATE INDEX measurements_by_scale ON measurements (scale_type);
   CREATE INDEX measurements_by_scale_and_time ON measurements (scale_type, taken_at, sequence,
     utc_offset_minutes, value, score, systolic, diastolic, sleep_hours);
   CREATE INDEX measurements_by_unit_label ON measurements (scale_type, unit_label, taken_at,
     sequence, utc_offset_minutes, value) WHERE scale_type = 'units';
   CREATE INDEX measurements_with_note ON measurements (taken_at, sequence, scale_type, search_text)
     WHERE search_text != '';
+
+  -- count(*) over all dates would scan an index, so triggers maintain the result.
+  CREATE TABLE measurement_counts (
+    scale_type TEXT PRIMARY KEY NOT NULL,
+    measurement_count INTEGER NOT NULL
+  ) STRICT, WITHOUT ROWID;
+  CREATE TRIGGER count_inserted_measurement AFTER INSERT ON measurements BEGIN
+    INSERT INTO measurement_counts VALUES (new.scale_type, 1)
+      ON CONFLICT DO UPDATE SET measurement_count = measurement_count + 1;
+  END;
+  CREATE TRIGGER count_deleted_measurement AFTER DELETE ON measurements BEGIN
+    UPDATE measurement_counts SET measurement_count = measurement_count - 1
+      WHERE scale_type = old.scale_type;
+  END;
+  CREATE TRIGGER count_updated_measurement AFTER UPDATE OF scale_type ON measurements BEGIN
+    UPDATE measurement_counts SET measurement_count = measurement_count - 1
+      WHERE scale_type = old.scale_type;
+    INSERT INTO measurement_counts VALUES (new.scale_type, 1)
+      ON CONFLICT DO UPDATE SET measurement_count = measurement_count + 1;
+  END;
   `,
 ];

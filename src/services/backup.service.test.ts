@@ -5,9 +5,10 @@ import { createBackupHarness } from '@test/support/backupHarness';
 
 const NOW_EPOCH_MS = Date.parse('2027-01-11T09:00:00+01:00');
 
-function buildMeasurementOfAge(dayCount, overrides = {}) {
-  const takenAt = NOW_EPOCH_MS - dayCount * DAY_MS;
-  return buildMeasurement({ takenAt, createdAt: takenAt, updatedAt: takenAt, ...overrides });
+function buildMeasurementOfAge(takenAgeDays, savedAgeDays = takenAgeDays) {
+  const savedAt = NOW_EPOCH_MS - savedAgeDays * DAY_MS;
+  const takenAt = NOW_EPOCH_MS - takenAgeDays * DAY_MS;
+  return buildMeasurement({ takenAt, createdAt: savedAt, updatedAt: savedAt });
 }
 
 describe('createBackup', () => {
@@ -56,11 +57,13 @@ describe('isReminderDue', () => {
     ['an empty diary', [], null, false],
     ['an entry of 29 days', [buildMeasurementOfAge(29)], null, false],
     ['an entry of 30 days', [buildMeasurementOfAge(30)], null, true],
+    ['an entry backdated today', [buildMeasurementOfAge(90, 0)], null, false],
+    ['an entry backdated to before the backup', [buildMeasurementOfAge(90, 40)], 80, true],
     [
-      'an entry backdated today',
-      [buildMeasurementOfAge(90, { createdAt: NOW_EPOCH_MS })],
-      null,
-      false,
+      'an old edit after the backup',
+      [{ ...buildMeasurementOfAge(90), updatedAt: NOW_EPOCH_MS - 40 * DAY_MS }],
+      80,
+      true,
     ],
     ['an old backup of every entry', [buildMeasurementOfAge(90)], 80, false],
     ['a recent entry after an old backup', [buildMeasurementOfAge(2)], 80, false],

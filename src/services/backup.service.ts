@@ -3,7 +3,7 @@ import { createRestoreService, type RestoreService } from './restore.service';
 import type { SchedulerService } from './scheduler.service';
 import type { ServiceContext } from './serviceContext';
 import { selectAlarms } from '@/database/alarm.repository';
-import { countAllMeasurements, hasMeasurementBetween } from '@/database/backup.repository';
+import { countAllMeasurements, hasMeasurementSavedBetween } from '@/database/backup.repository';
 import { selectMeasurementPage } from '@/database/measurement.repository';
 import {
   formatAlarmRecord,
@@ -90,7 +90,7 @@ export function createBackupService(
       const dueUntil = clock.getNowEpochMs() - REMINDER_INTERVAL_MS;
       if (backupReminderDismissedAt !== null && backupReminderDismissedAt > dueUntil) return false;
       return connection.runQuery((database) =>
-        hasMeasurementBetween(database, lastBackupAt ?? Number.MIN_SAFE_INTEGER, dueUntil),
+        hasMeasurementSavedBetween(database, lastBackupAt ?? Number.MIN_SAFE_INTEGER, dueUntil),
       );
     },
 

@@ -9,7 +9,11 @@ const OLD_EPOCH_MS = Date.parse('2027-01-11T09:00:00+01:00') - 31 * DAY_MS;
 
 const coffee = buildAlarm();
 const measurement = buildMeasurement({ alarmId: coffee.id, trigger: 'alarm' });
-const oldMeasurement = buildMeasurement({ takenAt: OLD_EPOCH_MS, createdAt: OLD_EPOCH_MS });
+const oldMeasurement = buildMeasurement({
+  takenAt: OLD_EPOCH_MS,
+  createdAt: OLD_EPOCH_MS,
+  updatedAt: OLD_EPOCH_MS,
+});
 const diary = { alarms: [coffee], measurements: [measurement] };
 
 async function chooseFile(phone, text = buildBackupText(diary)) {

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { AmountPicker } from './AmountPicker';
 import type { InputProps } from './inputProps';
 import { Chip } from '@/components/Chip';
+import { ReadError } from '@/components/ReadError';
 import { TextField } from '@/components/TextField';
 import { findUnitLabelError, UNITS_SCALE } from '@/domain/scales/units';
 import { useFrequentUnitLabels } from '@/hooks/useFrequentUnitLabels';
@@ -10,7 +11,8 @@ import { useFrequentUnitLabels } from '@/hooks/useFrequentUnitLabels';
 const MAX_SUGGESTION_COUNT = 6;
 
 export function UnitsInput({ draft, onChange, hue }: InputProps<'units'>): ReactNode {
-  const suggestions = useFrequentUnitLabels();
+  const labelQuery = useFrequentUnitLabels();
+  const suggestions = labelQuery.data ?? [];
   return (
     <View className="gap-4">
       <AmountPicker
@@ -33,6 +35,9 @@ export function UnitsInput({ draft, onChange, hue }: InputProps<'units'>): React
           error={findUnitLabelError(draft.unitLabel)}
           onChangeText={(unitLabel) => onChange({ ...draft, unitLabel })}
         />
+        {labelQuery.isError && (
+          <ReadError title="Your recent labels didn’t load" query={labelQuery} />
+        )}
         {suggestions.length > 0 && (
           <View role="radiogroup" aria-label="Recent labels" className="flex-row flex-wrap gap-2">
             {suggestions.slice(0, MAX_SUGGESTION_COUNT).map((unitLabel) => (

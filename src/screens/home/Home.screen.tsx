@@ -33,7 +33,7 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactNode {
         <HeroCard alarmStatuses={alarmStatuses} />
         <PendingPrompts alarms={query.data ?? []} />
         <SchedulerNotice alarmStatuses={alarmStatuses} />
-        <QuickTiles />
+        {!query.isError && <QuickTiles />}
         <QueryView query={query}>
           {({ length: alarmCount }) =>
             alarmCount === 0 ? (
@@ -59,7 +59,7 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactNode {
             )
           }
         </QueryView>
-        <BackupReminder />
+        {!query.isError && <BackupReminder />}
       </TabScrollView>
     </TabLayout>
   );

@@ -2,6 +2,7 @@ import Archive from 'lucide-react-native/icons/archive';
 import type { ReactNode } from 'react';
 import { BackupActions } from './BackupActions';
 import { Card, CardHeader } from '@/components/Card';
+import { ReadError } from '@/components/ReadError';
 import { Text } from '@/components/Text';
 import { useDiaryQuery } from '@/hooks/useDiaryQuery';
 import { useLocalTime } from '@/hooks/useLocalTime';
@@ -11,11 +12,12 @@ export function BackupReminder(): ReactNode {
   const { backups } = useServices();
   const { today } = useLocalTime();
   const { lastBackupAt, backupReminderDismissedAt } = useSettings();
-  const { data: isDue } = useDiaryQuery(
+  const query = useDiaryQuery(
     ['measurements', 'backupReminder', today, lastBackupAt, backupReminderDismissedAt],
     backups.isReminderDue,
   );
-  if (!isDue) return null;
+  if (query.isError) return <ReadError title="Couldn’t check if a backup is due" query={query} />;
+  if (!query.data) return null;
   return (
     <Card>
       <CardHeader icon={Archive} title="Keep a copy of your diary" />

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { IconBadge } from '@/components/Icon';
+import { ReadError } from '@/components/ReadError';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { SCALE_APPEARANCE } from '@/components/scales/scaleAppearance';
@@ -44,8 +45,12 @@ function QuickTile({
 
 /** Shortcuts to the most used scales. The units tile stands for the most used label. */
 export function QuickTiles(): ReactNode {
-  const scaleTypes = useFrequentScaleTypes() ?? [];
-  const [unitLabel] = useFrequentUnitLabels();
+  const scaleQuery = useFrequentScaleTypes();
+  const labelQuery = useFrequentUnitLabels();
+  const failedQuery = [scaleQuery, labelQuery].find(({ isError }) => isError);
+  if (failedQuery) return <ReadError title="Your shortcuts didn’t load" query={failedQuery} />;
+  const scaleTypes = scaleQuery.data ?? [];
+  const unitLabel = labelQuery.data?.[0];
   if (scaleTypes.length === 0) return null;
   return (
     <View className="flex-row gap-2.5">

@@ -1,0 +1,21 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import type { ReactNode } from 'react';
+import { Notice } from './Notice';
+
+interface ReadErrorProps {
+  title: string;
+  query: { refetch: () => Promise<unknown> };
+}
+
+/** Replaces a part of a screen whose `query` failed. QueryView does so for the main content. */
+export function ReadError({ title, query }: ReadErrorProps): ReactNode {
+  return (
+    <Notice
+      icon={CircleAlert}
+      hue="warning"
+      title={title}
+      message="Nothing has been lost."
+      action={{ label: 'Try again', onPress: () => void query.refetch() }}
+    />
+  );
+}

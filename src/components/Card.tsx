@@ -6,6 +6,7 @@ import { View, type ViewProps } from 'react-native';
 import { IconBadge } from './Icon';
 import { Text } from './Text';
 import type { Hue } from '@/hooks/useColor';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 
 export function Card({ className, ...props }: ViewProps): ReactNode {
   return <Surface className={cn('gap-3', className)} {...props} />;
@@ -21,9 +22,10 @@ interface CardHeaderProps {
 }
 
 export function CardHeader({ icon, hue, title, caption, children }: CardHeaderProps): ReactNode {
+  const hasLargeText = useHasLargeText();
   return (
     <View className="flex-row items-center gap-3">
-      <IconBadge icon={icon} hue={hue} />
+      {!hasLargeText && <IconBadge icon={icon} hue={hue} />}
       <View className="flex-1">
         <Text variant="label" role="heading">
           {title}

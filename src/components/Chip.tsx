@@ -5,6 +5,7 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { useColor, type Hue } from '@/hooks/useColor';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 
 interface ChipProps {
   label: string;
@@ -21,6 +22,7 @@ interface ChipProps {
 export function Chip(props: ChipProps): ReactNode {
   const { label, role, isSelected, onPress, icon, hue = 'accent', className } = props;
   const backgroundColor = useColor(isSelected ? hue : 'default');
+  const hasLargeText = useHasLargeText();
   return (
     <Touchable
       role={role}
@@ -28,14 +30,14 @@ export function Chip(props: ChipProps): ReactNode {
       aria-label={props.accessibilityLabel}
       onPress={onPress}
       className={cn(
-        'max-w-full flex-row items-center justify-center gap-1.5 rounded-full px-3.5',
+        'max-w-full flex-row items-center justify-center gap-1.5 rounded-3xl px-3.5',
         className,
       )}
       style={{ backgroundColor }}
     >
       {icon && <Icon icon={icon} color={isSelected ? 'on-scale' : hue} size={16} />}
       <Text
-        numberOfLines={1}
+        numberOfLines={hasLargeText ? 2 : 1}
         className={cn('shrink font-medium text-sm', isSelected && 'text-on-scale')}
       >
         {label}

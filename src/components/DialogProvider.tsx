@@ -5,6 +5,7 @@ import { createContext, useCallback, useState, type ReactNode } from 'react';
 import { Keyboard, ScrollView, View } from 'react-native';
 import { Button, type ButtonVariant } from './Button';
 import { IconBadge } from './Icon';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useRequiredContext } from '@/hooks/useRequiredContext';
 
 interface DialogRequest {
@@ -28,6 +29,7 @@ export function DialogProvider({ children }: { children: ReactNode }): ReactNode
   const [queue, setQueue] = useState<OpenDialog[]>([]);
   const [dialog] = queue;
   const hideToasts = useToast().toast.hide;
+  const hasLargeText = useHasLargeText();
 
   const showDialog: ShowDialog = useCallback(
     (request) => {
@@ -55,8 +57,10 @@ export function DialogProvider({ children }: { children: ReactNode }): ReactNode
             <Dialog.Overlay accessible={false} focusable={false} />
             <Dialog.Content isSwipeable={false} className="gap-5">
               <ScrollView className="max-h-72" contentContainerClassName="gap-2" bounces={false}>
-                {dialog.icon && <IconBadge icon={dialog.icon} size={48} />}
-                <Dialog.Title className="font-bold text-xl">{dialog.title}</Dialog.Title>
+                {dialog.icon && !hasLargeText && <IconBadge icon={dialog.icon} size={48} />}
+                <Dialog.Title maxFontSizeMultiplier={1.6} className="font-bold text-xl">
+                  {dialog.title}
+                </Dialog.Title>
                 <Dialog.Description>{dialog.message}</Dialog.Description>
               </ScrollView>
               <View className="gap-2">

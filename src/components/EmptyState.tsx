@@ -5,6 +5,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { Button } from './Button';
 import { Illustration, type IllustrationName } from './Illustration';
 import { Text } from './Text';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 
 interface EmptyStateProps {
   illustration: IllustrationName;
@@ -20,7 +21,8 @@ const SHORT_SCREEN_HEIGHT = 720;
 export function EmptyState(props: EmptyStateProps): ReactNode {
   const { illustration, title, message, action, isCompact } = props;
   const isShortScreen = useWindowDimensions().height < SHORT_SCREEN_HEIGHT;
-  const isRow = isCompact && isShortScreen;
+  const hasLargeText = useHasLargeText();
+  const isRow = isCompact && isShortScreen && !hasLargeText;
   const columnIllustrationSize = isShortScreen ? 100 : 144;
   const textAlignment = isRow ? 'text-left' : 'text-center';
   return (
@@ -28,7 +30,12 @@ export function EmptyState(props: EmptyStateProps): ReactNode {
       <View className={cn('items-center gap-4', isRow && 'flex-row self-stretch')}>
         <Illustration name={illustration} size={isRow ? 72 : columnIllustrationSize} />
         <View className="max-w-80 shrink gap-1">
-          <Text variant="heading" role="heading" className={cn('font-bold text-xl', textAlignment)}>
+          <Text
+            variant="heading"
+            role="heading"
+            maxFontSizeMultiplier={1.6}
+            className={cn('font-bold text-xl', textAlignment)}
+          >
             {title}
           </Text>
           <Text className={cn('text-muted', textAlignment)}>{message}</Text>

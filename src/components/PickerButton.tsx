@@ -42,7 +42,7 @@ export function PickerButton({ mode, label, localMs, onChange }: PickerButtonPro
       <Touchable
         aria-label={`${label}: ${text}`}
         onPress={openPicker}
-        className="min-h-12 grow flex-row items-center gap-2 rounded-2xl border border-control-border bg-surface px-3.5"
+        className="min-h-12 max-w-full grow flex-row items-center gap-2 rounded-2xl border border-control-border bg-surface px-3.5"
       >
         <Icon icon={isDate ? Calendar : Clock} color="muted" size={18} />
         <Text className="shrink font-medium tabular-nums">{text}</Text>

@@ -9,6 +9,7 @@ interface SegmentedControlProps<Value> {
   options: readonly { value: Value; label: string }[];
   value: Value;
   onChange: (value: Value) => void;
+  maxFontSizeMultiplier?: number;
 }
 
 export function SegmentedControl<Value extends string>(
@@ -34,6 +35,7 @@ export function SegmentedControl<Value extends string>(
             )}
           >
             <Text
+              maxFontSizeMultiplier={props.maxFontSizeMultiplier ?? 2}
               className={cn('text-sm', isSelected ? 'font-semibold' : 'font-medium text-muted')}
             >
               {label}

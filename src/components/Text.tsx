@@ -27,6 +27,7 @@ const MAX_FONT_SCALES: Partial<Record<Variant, number>> = {
   largeTitle: 1.3,
   title: 1.5,
   numeral: 1.6,
+  heading: 1.8,
 };
 
 interface TextProps extends NativeTextProps {

@@ -13,13 +13,14 @@ import { Footer } from './Footer';
 import { Header } from './Header';
 import { IconButton } from '@/components/Button';
 import { Text } from '@/components/Text';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { ScrollToTopContext } from '@/hooks/useScrollToTop';
 
 interface StackLayoutProps {
   title: string;
   caption?: string;
   leaveLabel?: 'Back' | 'Close';
-  /** Shown at the trailing edge of the title row. */
+  /** Decorates the trailing edge of the title row. Hidden with large text. */
   headerAccessory?: ReactNode;
   /** Shown in the header, below the title row. */
   headerContent?: ReactNode;
@@ -36,6 +37,7 @@ const FIELD_CLEARANCE = 48;
 export function StackLayout(props: StackLayoutProps): ReactNode {
   const { title, caption, leaveLabel = 'Back', footer, scrollKey } = props;
   const navigation = useNavigation();
+  const hasLargeText = useHasLargeText();
   const bottomInset = useSafeAreaInsets().bottom;
   const [footerHeight, setFooterHeight] = useState(0);
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
@@ -64,7 +66,7 @@ export function StackLayout(props: StackLayoutProps): ReactNode {
               </Text>
             )}
           </View>
-          {props.headerAccessory}
+          {!hasLargeText && props.headerAccessory}
         </View>
         {props.headerContent}
       </Header>

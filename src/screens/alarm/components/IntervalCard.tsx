@@ -33,6 +33,7 @@ export function IntervalCard({
           aria-label="Interval"
           keyboardType="number-pad"
           selectTextOnFocus
+          maxFontSizeMultiplier={1.3}
           value={form.intervalText}
           isInvalid={error !== null}
           onChangeText={(intervalText) => onChange({ intervalText })}

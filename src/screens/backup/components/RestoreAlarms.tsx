@@ -13,6 +13,7 @@ import { findNextOccurrence } from '@/domain/alarms/recurrence';
 import type { BackupAlarm } from '@/domain/backup/backup';
 import type { AlarmChanges } from '@/domain/backup/merge';
 import { formatCount } from '@/domain/text/count';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useLocalTime } from '@/hooks/useLocalTime';
 
 interface AlarmPreviewProps {
@@ -25,10 +26,11 @@ function AlarmPreview({ alarm, onChange }: AlarmPreviewProps): ReactNode {
   const localTime = useLocalTime();
   const title = getAlarmTitle(alarm);
   const canFire = findNextOccurrence(alarm, localTime) !== null;
+  const hasLargeText = useHasLargeText();
   return (
     <Card>
-      <View className="flex-row items-center gap-3">
-        <View className="flex-1">
+      <View className={hasLargeText ? 'flex-col-reverse items-end' : 'flex-row items-center gap-3'}>
+        <View className={hasLargeText ? 'self-stretch' : 'flex-1'}>
           <Text variant="heading">{title}</Text>
           <Text variant="caption">{describeSchedule(alarm, localTime)}</Text>
         </View>

@@ -54,7 +54,7 @@ export function DateRangeCard({ choice, onChange }: DateRangeCardProps): ReactNo
       {choice.preset === 'custom' && dayRange !== undefined && (
         <View className="flex-row flex-wrap gap-2">
           {DATE_FIELDS.map(({ field, label }) => (
-            <View key={field} className="grow gap-1">
+            <View key={field} className="max-w-full grow gap-1">
               <Text variant="caption" className="font-medium">
                 {label}
               </Text>

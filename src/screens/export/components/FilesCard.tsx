@@ -10,6 +10,7 @@ import { SCALE_APPEARANCE } from '@/components/scales/scaleAppearance';
 import { SCALE_TYPES, type ScaleType } from '@/domain/scales/scaleType';
 import { SCALES } from '@/domain/scales/scales';
 import { formatMeasurementCount } from '@/domain/text/count';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 
 interface FileRowProps {
   scaleType: ScaleType;
@@ -22,6 +23,7 @@ function FileRow({ scaleType, measurementCount, isSelected, onPress }: FileRowPr
   const { label } = SCALES[scaleType];
   const appearance = SCALE_APPEARANCE[scaleType];
   const countText = formatMeasurementCount(measurementCount);
+  const hasLargeText = useHasLargeText();
   return (
     <Touchable
       role="checkbox"
@@ -31,7 +33,7 @@ function FileRow({ scaleType, measurementCount, isSelected, onPress }: FileRowPr
       onPress={onPress}
       className="flex-row items-center gap-3 border-t border-separator py-2"
     >
-      <IconBadge {...appearance} />
+      {!hasLargeText && <IconBadge {...appearance} />}
       <View className="flex-1">
         <Text className="font-medium">{label}</Text>
         <Text variant="caption" className="tabular-nums">
@@ -65,7 +67,7 @@ export function FilesCard(props: FilesCardProps): ReactNode {
           onPress={onToggleAll}
           className="max-w-1/2 flex-row items-center gap-2"
         >
-          <Text maxFontSizeMultiplier={1.1} className="shrink font-medium text-sm">
+          <Text maxFontSizeMultiplier={1.3} className="shrink font-medium text-sm">
             Select all
           </Text>
           <SelectionMark shape="checkbox" isSelected={isAllSelected} />

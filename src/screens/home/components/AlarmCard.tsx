@@ -11,6 +11,7 @@ import { ScaleTags } from '@/components/scales/ScaleTags';
 import { getAlarmTitle } from '@/domain/alarms/alarm';
 import { describeSchedule } from '@/domain/alarms/describeSchedule';
 import { useAction } from '@/hooks/useAction';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useLocalTime } from '@/hooks/useLocalTime';
 import { useNotificationPermission } from '@/hooks/useNotificationPermission';
 import { useServices } from '@/hooks/useServices';
@@ -20,6 +21,7 @@ export function AlarmCard({ alarm, status }: AlarmWithStatus): ReactNode {
   const { alarms } = useServices();
   const { askOnFirstUse } = useNotificationPermission();
   const title = getAlarmTitle(alarm);
+  const hasLargeText = useHasLargeText();
   const setEnabled = useAction(async (enabled: boolean) => {
     await alarms.setAlarmEnabled(alarm.id, enabled);
     if (enabled) askOnFirstUse();
@@ -33,7 +35,7 @@ export function AlarmCard({ alarm, status }: AlarmWithStatus): ReactNode {
         onPress={() => navigation.navigate('AlarmEditor', { alarm })}
         className="gap-3 p-4"
       >
-        <View className="pr-16">
+        <View className={hasLargeText ? 'pt-8' : 'pr-16'}>
           <Text variant="heading">{title}</Text>
           <Text variant="caption">{describeSchedule(alarm, useLocalTime())}</Text>
         </View>

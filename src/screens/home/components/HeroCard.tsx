@@ -11,6 +11,7 @@ import { SCALES } from '@/domain/scales/scales';
 import { getEpochDay } from '@/domain/time/localTime';
 import { formatDay, formatDuration, formatTime, NO_BREAK_SPACE } from '@/domain/time/timeFormat';
 import { toLocalMs } from '@/domain/time/timeZone';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useLocalTime } from '@/hooks/useLocalTime';
 
 interface NextPrompt {
@@ -31,6 +32,7 @@ function findNextPrompt(alarmStatuses: AlarmWithStatus[]): NextPrompt | undefine
 
 function NextPromptText({ alarm, fireAt }: NextPrompt): ReactNode {
   const { nowEpochMs, timeZone, today, uses24HourClock } = useLocalTime();
+  const hasLargeText = useHasLargeText();
   const localMs = toLocalMs(fireAt, timeZone);
   const subject = alarm.name ?? alarm.scaleTypes.map((type) => SCALES[type].label).join(', ');
   const countdown = `in ${formatDuration(fireAt - nowEpochMs)}`.replaceAll(' ', NO_BREAK_SPACE);
@@ -39,10 +41,10 @@ function NextPromptText({ alarm, fireAt }: NextPrompt): ReactNode {
       <Text variant="caption" className="font-medium text-on-hero-muted">
         {`Next prompt · ${formatDay(getEpochDay(localMs), today)}`}
       </Text>
-      <Text variant="display" className="text-on-hero">
+      <Text variant="display" maxFontSizeMultiplier={1} className="text-on-hero">
         {formatTime(localMs, uses24HourClock)}
       </Text>
-      <Text numberOfLines={3} className="font-medium text-on-hero">
+      <Text numberOfLines={hasLargeText ? 6 : 3} className="font-medium text-on-hero">
         {`${subject}, ${countdown}`}
       </Text>
     </>

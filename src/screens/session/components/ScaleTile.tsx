@@ -1,6 +1,6 @@
 import { cn } from 'heroui-native/utils';
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { IconBadge } from '@/components/Icon';
 import { SelectionMark } from '@/components/SelectionMark';
 import { Text } from '@/components/Text';
@@ -9,6 +9,7 @@ import { SCALE_APPEARANCE } from '@/components/scales/scaleAppearance';
 import type { ScaleType } from '@/domain/scales/scaleType';
 import { SCALES } from '@/domain/scales/scales';
 import { useColor } from '@/hooks/useColor';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 
 interface ScaleTileProps {
   scaleType: ScaleType;
@@ -19,7 +20,7 @@ interface ScaleTileProps {
 export function ScaleTile({ scaleType, isSelected, onPress }: ScaleTileProps): ReactNode {
   const { icon, hue } = SCALE_APPEARANCE[scaleType];
   const { label, description } = SCALES[scaleType];
-  const hasLargeText = useWindowDimensions().fontScale > 1.3;
+  const hasLargeText = useHasLargeText();
   return (
     <Touchable
       role="checkbox"

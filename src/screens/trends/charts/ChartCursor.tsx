@@ -12,7 +12,7 @@ const DRAG_THRESHOLD = 8;
 const MAX_OVERHANG = 8;
 
 /** The space that the cursor's parent must leave above the plot. */
-export const TOOLTIP_HEIGHT = 48;
+export const TOOLTIP_HEIGHT = 52;
 
 interface ChartCursorProps {
   points: TimePoint[];
@@ -47,8 +47,12 @@ function Tooltip({
         }}
         onLayout={(event) => setTooltipWidth(event.nativeEvent.layout.width)}
       >
-        <ChartLabel className="font-semibold text-sm text-on-scale">{point.valueText}</ChartLabel>
-        <ChartLabel className="font-normal text-on-scale">{point.timeText}</ChartLabel>
+        <ChartLabel adjustsFontSizeToFit className="font-semibold text-sm text-on-scale">
+          {point.valueText}
+        </ChartLabel>
+        <ChartLabel maxFontSizeMultiplier={1} className="font-normal text-on-scale">
+          {point.timeText}
+        </ChartLabel>
       </View>
     </>
   );

@@ -22,6 +22,8 @@ export function PeriodControl<Value extends Period>(props: PeriodControlProps<Va
       options={props.periods.map((value) => ({ value, label: PERIOD_LABELS[value] }))}
       value={props.value}
       onChange={props.onChange}
+      // The control is in the fixed header, where a second row would crowd out the content.
+      maxFontSizeMultiplier={1.7}
     />
   );
 }

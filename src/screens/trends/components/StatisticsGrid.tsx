@@ -1,3 +1,4 @@
+import { cn } from 'heroui-native/utils';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Card } from '@/components/Card';
@@ -6,6 +7,7 @@ import type { ScaleType } from '@/domain/scales/scaleType';
 import { formatInteger } from '@/domain/text/count';
 import { formatAmount } from '@/domain/trends/formatValue';
 import type { Statistics } from '@/domain/trends/trend';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 
 interface StatisticsGridProps {
   scaleType: ScaleType;
@@ -13,6 +15,7 @@ interface StatisticsGridProps {
 }
 
 export function StatisticsGrid({ scaleType, statistics }: StatisticsGridProps): ReactNode {
+  const hasLargeText = useHasLargeText();
   const noun = scaleType === 'units' ? ' day' : '';
   const cells = {
     [`Lowest${noun}`]: formatAmount(scaleType, statistics.min),
@@ -28,7 +31,7 @@ export function StatisticsGrid({ scaleType, statistics }: StatisticsGridProps): 
           accessible
           role="group"
           aria-label={`${label}: ${value}`}
-          className="grow basis-2/5 gap-0 py-3"
+          className={cn('grow gap-0 py-3', hasLargeText ? 'basis-full' : 'basis-2/5')}
         >
           <Text variant="caption">{label}</Text>
           <Text variant="numeral">{value}</Text>

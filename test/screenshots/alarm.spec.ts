@@ -36,6 +36,7 @@ test('an alarm with the longest texts', async ({ preview, capture }) => {
   await preview.press('Quiet on Saturday', 'checkbox');
   await preview.press('Quiet hours', 'switch');
   await preview.press('Save');
+  await preview.getByRole('heading', 'Tidemark').waitFor();
   await capture('home-longest', { pageCount: 2 });
   await preview.press(/^Wednesday afternoon/);
   await preview.press('Delete alarm');

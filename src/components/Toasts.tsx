@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 
 // HeroUI's default slide passes over the header and the tab bar, where it intercepts presses.
 const ENTERING = FadeIn.duration(150);
@@ -14,18 +15,22 @@ const EXITING = FadeOut.duration(150);
 
 /** Floats above the tab bar and Export's action bar, and lets touches through. */
 export function SuccessToast({ message }: { message: string }): ReactNode {
+  // Large text puts Export's two buttons in two rows.
+  const bottom = useHasLargeText() ? 224 : 144;
   return (
     <Animated.View
       entering={ENTERING}
       exiting={EXITING}
-      style={{ position: 'absolute', bottom: 144, alignSelf: 'center', pointerEvents: 'none' }}
+      style={{ position: 'absolute', bottom, alignSelf: 'center', pointerEvents: 'none' }}
     >
       <View
         role="status"
         className="flex-row items-center gap-2 rounded-3xl bg-foreground px-4 py-3"
       >
         <Icon icon={CircleCheck} color="background" size={20} />
-        <Text className="shrink font-medium text-background">{message}</Text>
+        <Text maxFontSizeMultiplier={1.5} className="shrink font-medium text-background">
+          {message}
+        </Text>
       </View>
     </Animated.View>
   );
@@ -51,7 +56,9 @@ export function AlertToast({ kind, message, ...toastProps }: AlertToastProps): R
       className="flex-row items-center gap-3 border border-border"
     >
       <Icon {...ALERT_STYLES[kind]} size={22} />
-      <Text className="flex-1 font-medium">{message}</Text>
+      <Text maxFontSizeMultiplier={1.5} className="flex-1 font-medium">
+        {message}
+      </Text>
     </Toast>
   );
 }

@@ -10,11 +10,13 @@ import { SCALE_APPEARANCE } from '@/components/scales/scaleAppearance';
 import { getTakenLocalMs } from '@/domain/measurements/measurement';
 import { SCALES, summarizeValue } from '@/domain/scales/scales';
 import { formatDay, formatTime } from '@/domain/time/timeFormat';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useLocalTime } from '@/hooks/useLocalTime';
 
 export function HistoryRow({ item }: { item: HistoryItem }): ReactNode {
   const navigation = useNavigation();
   const { today, uses24HourClock } = useLocalTime();
+  const hasLargeText = useHasLargeText();
   if (item.type === 'heading') {
     return (
       <Text variant="label" role="heading" className="px-1 pt-4 pb-2">
@@ -35,12 +37,14 @@ export function HistoryRow({ item }: { item: HistoryItem }): ReactNode {
         isLast && 'rounded-b-3xl',
       )}
     >
-      <View className="pt-3.5">
-        <IconBadge {...SCALE_APPEARANCE[value.scaleType]} />
-      </View>
+      {!hasLargeText && (
+        <View className="pt-3.5">
+          <IconBadge {...SCALE_APPEARANCE[value.scaleType]} />
+        </View>
+      )}
       <View className={cn('flex-1 py-3 pr-4', !isLast && 'border-b border-separator')}>
-        <View className="flex-row gap-2">
-          <Text variant="caption" className="flex-1 font-medium">
+        <View className="flex-row flex-wrap justify-between gap-x-2">
+          <Text variant="caption" className="shrink font-medium">
             {SCALES[value.scaleType].label}
           </Text>
           <Text variant="caption" className="shrink-0 tabular-nums">

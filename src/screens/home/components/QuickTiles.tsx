@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { cn } from 'heroui-native/utils';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { IconBadge } from '@/components/Icon';
@@ -10,6 +11,7 @@ import type { ScaleType } from '@/domain/scales/scaleType';
 import { SCALES } from '@/domain/scales/scales';
 import { useFrequentScaleTypes } from '@/hooks/useFrequentScaleTypes';
 import { useFrequentUnitLabels } from '@/hooks/useFrequentUnitLabels';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 
 const TILE_COUNT = 3;
 
@@ -21,6 +23,7 @@ function QuickTile({
   unitLabel?: string;
 }): ReactNode {
   const navigation = useNavigation();
+  const hasLargeText = useHasLargeText();
   const title = unitLabel ?? SCALES[scaleType].label;
   return (
     <Touchable
@@ -28,14 +31,20 @@ function QuickTile({
       onPress={() =>
         navigation.navigate('Session', { scaleTypes: [scaleType], prompt: null, unitLabel })
       }
-      className="flex-1 items-center gap-2 rounded-3xl bg-surface px-1.5 py-3.5 shadow-surface"
+      className={cn(
+        'items-center rounded-3xl bg-surface py-3.5 shadow-surface',
+        hasLargeText ? 'w-full flex-row gap-3 px-4' : 'flex-1 gap-2 px-1.5',
+      )}
     >
       <IconBadge {...SCALE_APPEARANCE[scaleType]} size={44} />
       <Text
         variant="footnote"
         numberOfLines={2}
-        maxFontSizeMultiplier={1.2}
-        className="text-center font-semibold text-foreground xs:text-[13px]"
+        maxFontSizeMultiplier={hasLargeText ? 2 : 1}
+        className={cn(
+          'font-semibold text-foreground xs:text-[13px]',
+          hasLargeText ? 'shrink' : 'text-center',
+        )}
       >
         {title}
       </Text>
@@ -53,7 +62,7 @@ export function QuickTiles(): ReactNode {
   const unitLabel = labelQuery.data?.[0];
   if (scaleTypes.length === 0) return null;
   return (
-    <View className="flex-row gap-2.5">
+    <View className="flex-row flex-wrap gap-2.5">
       {scaleTypes.slice(0, TILE_COUNT).map((scaleType) => (
         <QuickTile
           key={scaleType}

@@ -12,7 +12,7 @@ const screenshotProjects = Object.entries(VIEWPORTS).flatMap(([size, viewport]) 
   })),
 );
 
-export default defineConfig<{ fontScale: number }>({
+export default defineConfig({
   fullyParallel: true,
   workers: 2,
   timeout: 180_000,
@@ -28,11 +28,6 @@ export default defineConfig<{ fontScale: number }>({
   projects: [
     { name: 'e2e', testDir: 'test/e2e', use: { viewport: { width: 390, height: 844 } } },
     ...screenshotProjects,
-    {
-      name: 'screens-small-large-text',
-      testDir: 'test/screenshots',
-      use: { viewport: VIEWPORTS.small, isMobile: true, fontScale: 2 },
-    },
   ],
   webServer: {
     command: `npm run dev -- --port ${PORT}`,

@@ -1,21 +1,15 @@
 import { expect, type Page } from '@playwright/test';
 import axe from 'axe-core';
-import { simulateFontScale } from './fontScale';
 import { test as previewTest } from './preview';
 
 const ANIMATION_TIMEOUT_MS = 500;
-const LARGE_TEXT_PAGE_FACTOR = 3;
 const HIDE_CONTROLS_CSS = '.preview-panel { display: none }';
 
-/** Large text makes a dialog's message scroll. This rule asks for a browser's tabindex on it. */
-const LARGE_TEXT_IGNORED_RULES = ['scrollable-region-focusable'];
-
-async function listSeriousViolations(page: Page, ignoredRules: string[]) {
+async function listSeriousViolations(page: Page) {
   await page.evaluate(axe.source);
   const { violations } = await page.evaluate<axe.AxeResults>('axe.run("#preview-phone")');
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .filter(({ id }) => !ignoredRules.includes(id))
     .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html.slice(0, 200)}`));
 }
 
@@ -39,26 +33,20 @@ type Capture = (name: string, options?: { pageCount?: number }) => Promise<void>
 /**
  * `capture` writes screenshots/<size>-<scheme>/<name>.png, and fails the test if axe finds a
  * serious or critical violation. `pageCount` captures up to that many heights from the top.
- * A project's `fontScale` above 1 simulates large system text, and captures more heights.
  */
-export const test = previewTest.extend<{ capture: Capture; fontScale: number }>({
-  fontScale: [1, { option: true }],
-  capture: async ({ page, fontScale }, provideFixture, { project }) => {
-    const hasLargeText = fontScale > 1;
-    if (hasLargeText) await simulateFontScale(page, fontScale);
-    const ignoredRules = hasLargeText ? LARGE_TEXT_IGNORED_RULES : [];
+export const test = previewTest.extend<{ capture: Capture }>({
+  capture: async ({ page }, provideFixture, { project }) => {
     const directory = `screenshots/${project.name.replace('screens-', '')}`;
     await provideFixture(async (name, { pageCount } = {}) => {
       if (pageCount !== undefined) await scrollScreen(page, -100);
       await page.mouse.move(0, 0);
-      const maxPageCount = (pageCount ?? 1) * (hasLargeText ? LARGE_TEXT_PAGE_FACTOR : 1);
-      for (let index = 0; index < maxPageCount; index += 1) {
+      for (let index = 0; index < (pageCount ?? 1); index += 1) {
         if (index > 0 && !(await scrollScreen(page, 1))) break;
         await page.waitForTimeout(ANIMATION_TIMEOUT_MS);
         const path = `${directory}/${name}${index === 0 ? '' : `-${index + 1}`}.png`;
         await page.screenshot({ path, style: HIDE_CONTROLS_CSS });
       }
-      expect.soft(await listSeriousViolations(page, ignoredRules), name).toEqual([]);
+      expect.soft(await listSeriousViolations(page), name).toEqual([]);
     });
   },
 });

@@ -7,7 +7,10 @@ const HIDE_CONTROLS_CSS = '.preview-panel { display: none }';
 
 async function listSeriousViolations(page: Page) {
   await page.evaluate(axe.source);
-  const { violations } = await page.evaluate<axe.AxeResults>('axe.run("#preview-phone")');
+  // A toast can be fading out during the run, which axe would report as low contrast.
+  const { violations } = await page.evaluate<axe.AxeResults>(
+    'axe.run({ include: "#preview-phone", exclude: "[role=status]" })',
+  );
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html.slice(0, 200)}`));

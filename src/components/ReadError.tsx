@@ -4,18 +4,21 @@ import { Notice } from './Notice';
 
 interface ReadErrorProps {
   title: string;
-  query: { refetch: () => Promise<unknown> };
+  queries: { refetch: () => Promise<unknown> }[];
 }
 
-/** Replaces a part of a screen whose `query` failed. QueryView does so for the main content. */
-export function ReadError({ title, query }: ReadErrorProps): ReactNode {
+/** Replaces a part of a screen if one of its `queries` failed. QueryView does so for the main content. */
+export function ReadError({ title, queries }: ReadErrorProps): ReactNode {
   return (
     <Notice
       icon={CircleAlert}
       hue="warning"
       title={title}
       message="Nothing has been lost."
-      action={{ label: 'Try again', onPress: () => void query.refetch() }}
+      action={{
+        label: 'Try again',
+        onPress: () => queries.forEach((query) => void query.refetch()),
+      }}
     />
   );
 }

@@ -25,6 +25,7 @@ async function launchWithReadFault(sqlPattern: RegExp) {
 test.each([
   ['the frequent scales', /GROUP BY scale_type/, 'Tea'],
   ['the frequent labels', /GROUP BY unit_label/, 'Tea'],
+  ['both scales and labels', /GROUP BY/, 'Tea'],
   ['the backup reminder', /updated_at > \?/, 'Keep a copy of your diary'],
   ['all of Home', /^SELECT/, 'Tea'],
 ])('one press retries a failed read of %s', async (_name, sqlPattern, expectedText) => {

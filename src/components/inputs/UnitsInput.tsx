@@ -36,7 +36,7 @@ export function UnitsInput({ draft, onChange, hue }: InputProps<'units'>): React
           onChangeText={(unitLabel) => onChange({ ...draft, unitLabel })}
         />
         {labelQuery.isError && (
-          <ReadError title="Your recent labels didn’t load" query={labelQuery} />
+          <ReadError title="Your recent labels didn’t load" queries={[labelQuery]} />
         )}
         {suggestions.length > 0 && (
           <View role="radiogroup" aria-label="Recent labels" className="flex-row flex-wrap gap-2">

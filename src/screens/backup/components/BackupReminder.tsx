@@ -16,7 +16,8 @@ export function BackupReminder(): ReactNode {
     ['measurements', 'backupReminder', today, lastBackupAt, backupReminderDismissedAt],
     backups.isReminderDue,
   );
-  if (query.isError) return <ReadError title="Couldn’t check if a backup is due" query={query} />;
+  if (query.isError)
+    return <ReadError title="Couldn’t check if a backup is due" queries={[query]} />;
   if (!query.data) return null;
   return (
     <Card>

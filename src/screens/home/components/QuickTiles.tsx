@@ -56,8 +56,9 @@ function QuickTile({
 export function QuickTiles(): ReactNode {
   const scaleQuery = useFrequentScaleTypes();
   const labelQuery = useFrequentUnitLabels();
-  const failedQuery = [scaleQuery, labelQuery].find(({ isError }) => isError);
-  if (failedQuery) return <ReadError title="Your shortcuts didn’t load" query={failedQuery} />;
+  if (scaleQuery.isError || labelQuery.isError) {
+    return <ReadError title="Your shortcuts didn’t load" queries={[scaleQuery, labelQuery]} />;
+  }
   const scaleTypes = scaleQuery.data ?? [];
   const unitLabel = labelQuery.data?.[0];
   if (scaleTypes.length === 0) return null;

@@ -56,6 +56,8 @@ export function CalendarCard({ trend }: { trend: TrendDetail }): ReactNode {
     heatMap: createHeatMap(trend.series.scaleType, days),
   };
   const { firstDay, lastDay } = getHeatMapRange(period, timeline);
+  const unitLabels =
+    series.unitLabel === null ? undefined : [series.unitLabel, ...series.labelVariants];
   const dayRange = isLongPeriod(period) ? selectedMonth : timeline;
   return (
     // On the narrowest phones the card is wider than its neighbours, to fit seven 44 pt days.
@@ -73,11 +75,7 @@ export function CalendarCard({ trend }: { trend: TrendDetail }): ReactNode {
         </CardHeader>
       </View>
       {dayRange ? (
-        <DayGrid
-          {...gridProps}
-          unitLabels={series.unitLabel === null ? undefined : series.labelVariants}
-          range={dayRange}
-        />
+        <DayGrid {...gridProps} unitLabels={unitLabels} range={dayRange} />
       ) : (
         <View className="flex-row flex-wrap">
           {listMonths({ firstDay: Math.max(firstDay, series.firstDay), lastDay }).map((month) => (

@@ -3,11 +3,10 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { Icon } from './Icon';
 import { Text } from './Text';
-import { useHasLargeText } from '@/hooks/useHasLargeText';
 
 // HeroUI's default slide passes over the header and the tab bar, where it intercepts presses.
 const ENTERING = FadeIn.duration(150);
@@ -15,10 +14,11 @@ const EXITING = FadeOut.duration(150);
 
 /** Floats above the tab bar and Export's action bar, and lets touches through. */
 export function SuccessToast({ message }: { message: string }): ReactNode {
-  // Large text puts Export's two buttons in two rows.
-  const bottom = useHasLargeText() ? 224 : 144;
+  // On a narrow phone, any enlarged text can wrap Export's two buttons into two rows.
+  const bottom = useWindowDimensions().fontScale > 1 ? 224 : 144;
   return (
     <Animated.View
+      testID="success-toast"
       entering={ENTERING}
       exiting={EXITING}
       style={{ position: 'absolute', bottom, alignSelf: 'center', pointerEvents: 'none' }}
@@ -46,7 +46,7 @@ interface AlertToastProps extends ToastComponentProps {
   message: string;
 }
 
-/** Sits below the header's buttons, where the keyboard cannot cover it. A swipe dismisses it. */
+/** Sits below the header's buttons, where the keyboard cannot cover it. */
 export function AlertToast({ kind, message, ...toastProps }: AlertToastProps): ReactNode {
   return (
     <Toast

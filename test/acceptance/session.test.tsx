@@ -36,6 +36,16 @@ test('Finish confirms with a toast on Home', async () => {
   expect(getTab('Home')).toBeSelected();
 });
 
+test('the confirmation toast lets touches through', async () => {
+  await launchApp();
+  await startSession('Pain (4-point)');
+  await press('Mild', 'radio');
+
+  await press('Finish');
+
+  expect(screen.getByTestId('success-toast')).toHaveStyle({ pointerEvents: 'none' });
+});
+
 test('an answer plays a haptic tick', async () => {
   const phone = await launchApp();
   await startSession('Pain (4-point)');

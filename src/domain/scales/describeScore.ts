@@ -1,6 +1,7 @@
 import { findBand, type Bands } from './band';
 import { QUESTIONNAIRES } from './questionnaires';
 import type { QuestionnaireType } from './scaleType';
+import { formatCount } from '@/domain/text/count';
 
 const SWL_DESCRIPTIONS: Bands = [
   {
@@ -32,7 +33,6 @@ export function describeScore(scaleType: QuestionnaireType, score: number): stri
 
 export function describeScoreChange(difference: number, previousDate: string): string {
   if (difference === 0) return `The same as on ${previousDate}`;
-  const size = Math.abs(difference);
   const direction = difference > 0 ? 'higher' : 'lower';
-  return `${size} ${size === 1 ? 'point' : 'points'} ${direction} than on ${previousDate}`;
+  return `${formatCount(Math.abs(difference), 'point')} ${direction} than on ${previousDate}`;
 }

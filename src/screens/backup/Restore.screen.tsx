@@ -1,6 +1,6 @@
 import FolderOpen from 'lucide-react-native/icons/folder-open';
-import { useEffect, type ComponentProps, type ReactNode } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import type { ComponentProps, ReactNode } from 'react';
+import { View } from 'react-native';
 import { BackupProgressView } from './components/BackupProgressView';
 import { RestoreAlarms } from './components/RestoreAlarms';
 import { RestoreSummary } from './components/RestoreSummary';
@@ -10,6 +10,7 @@ import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
 import { Illustration } from '@/components/Illustration';
 import { MAX_BACKUP_MEGABYTES } from '@/domain/backup/parseBackup';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { StackLayout } from '@/layouts/Stack.layout';
 import type { RestorePreview } from '@/services/restore.service';
 
@@ -55,9 +56,7 @@ export function RestoreScreen(): ReactNode {
   const { preview, progress, fileError, chooseFile, setAlarmEnabled, confirmRestore } =
     useRestore();
 
-  useEffect(() => {
-    if (fileError !== null) AccessibilityInfo.announceForAccessibility(fileError);
-  }, [fileError]);
+  useAnnouncement(fileError);
 
   if (progress !== null) {
     return (

@@ -3,18 +3,12 @@ import { createServiceContext } from './serviceContext';
 import { createTrendService } from './trend.service';
 import { upsertMeasurements } from '@/database/measurement.repository';
 import { getTakenLocalMs } from '@/domain/measurements/measurement';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/time/duration';
 import { fromCalendarDate, getEpochDay } from '@/domain/time/localTime';
 import { MAX_BUCKET_COUNT, countBuckets, type Period } from '@/domain/trends/period';
 import { createFakeAdapters } from '@test/fakes/adapters';
-import { buildMeasurement } from '@test/fakes/records';
+import { buildPastMeasurement } from '@test/fakes/records';
 
 const TODAY = fromCalendarDate({ year: 2027, month: 1, day: 11 });
-
-function buildPastMeasurement(value, daysAgo = 0, hour = 8, utcOffsetMinutes = 60) {
-  const takenAt = (TODAY - daysAgo) * DAY_MS + hour * HOUR_MS - utcOffsetMinutes * MINUTE_MS;
-  return buildMeasurement({ value, takenAt, utcOffsetMinutes });
-}
 
 const buildPain = (value: number) => ({ scaleType: 'nrs11', value });
 const buildUnits = (value: number, unitLabel) => ({ scaleType: 'units', value, unitLabel });

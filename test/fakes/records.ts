@@ -1,5 +1,6 @@
 import { EMPTY_SCHEDULER_STATE, type Alarm, type AlarmSettings } from '@/domain/alarms/alarm';
 import type { Measurement } from '@/domain/measurements/measurement';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/time/duration';
 
 const DEFAULT_EPOCH_MS = Date.parse('2027-01-11T08:00:00+01:00');
 
@@ -52,4 +53,19 @@ export function buildMeasurement(overrides: Partial<Measurement> = {}): Measurem
     updatedAt: DEFAULT_EPOCH_MS,
     ...overrides,
   };
+}
+
+/** Taken at `hour` of its own local day, `daysAgo` days before the default date of FakeClock. */
+export function buildPastMeasurement(
+  value: Measurement['value'],
+  daysAgo = 0,
+  hour = 8,
+  utcOffsetMinutes = 60,
+): Measurement {
+  const localMs = Date.parse('2027-01-11T00:00:00Z') - daysAgo * DAY_MS + hour * HOUR_MS;
+  return buildMeasurement({
+    value,
+    takenAt: localMs - utcOffsetMinutes * MINUTE_MS,
+    utcOffsetMinutes,
+  });
 }

@@ -7,6 +7,7 @@ export const FAULT_LABELS = {
   schedule: 'Scheduling fails',
   write: 'Database writes fail',
   read: 'Database reads fail',
+  measurementRead: 'Reading entries fails',
   slowRead: 'Database reads hang',
   open: 'Database does not open',
   newerVersion: 'Database is newer',

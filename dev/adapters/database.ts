@@ -21,6 +21,7 @@ export async function openFaultyDatabase(database: Database): Promise<Database> 
         );
       }
       throwOnFault('read');
+      if (sql.includes('FROM measurements')) throwOnFault('measurementRead');
       if (fault === 'slowRead') await new Promise((resolve) => usePreviewStore.subscribe(resolve));
       return database.selectRows<Row>(sql, parameters);
     },

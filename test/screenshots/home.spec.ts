@@ -27,6 +27,17 @@ for (const fault of ['slowRead', 'read', 'open', 'newerVersion', 'render']) {
   });
 }
 
+test('the notices of a failed measurement read', async ({ preview, capture }) => {
+  await preview.openSample({ fault: 'measurementRead' });
+  await preview.getByText('Your shortcuts didn’t load').waitFor();
+  await capture('read-error-home');
+  await preview.getByRole('button', 'Try again').last().scrollIntoViewIfNeeded();
+  await capture('read-error-reminder');
+  await preview.startSession('Units consumed');
+  await preview.getByText('Your recent labels didn’t load').scrollIntoViewIfNeeded();
+  await capture('read-error-labels');
+});
+
 test('Help', async ({ preview, capture }) => {
   await preview.open({ permission: 'granted' });
   await preview.press('Help');

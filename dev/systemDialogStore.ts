@@ -5,7 +5,7 @@ export interface DownloadLink {
   url: string;
 }
 
-/** Stands in for a screen of the phone's OS or of another app. */
+/** A fake of a screen of the phone's OS or of another app. */
 interface SystemDialog {
   title: string;
   body: string;

@@ -4,7 +4,7 @@ import { previewNotifier } from '../adapters/notifier';
 const POLL_INTERVAL_MS = 200;
 const MAX_BANNER_COUNT = 2;
 
-/** Delivers notifications in real time, and shows the latest ones in the tray. */
+/** Delivers notifications in real time, and shows the latest delivered ones. */
 export function NotificationBanners(): ReactNode {
   const [deliveredNotifications, setDeliveredNotifications] = useState(
     previewNotifier.deliveredNotifications,

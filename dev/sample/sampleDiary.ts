@@ -114,7 +114,7 @@ export function generateSampleDiary({ nowEpochMs, timeZone }: TimeOptions): Diar
   return { alarms, measurements };
 }
 
-/** `measurementCount` manual entries of all scales, 27 a day up to now: 100,000 span ten years. */
+/** `measurementCount` manual measurements of all scales, 27 a day: 100,000 span the last ten years. */
 export function generateLargeDiary(
   measurementCount: number,
   { nowEpochMs, timeZone }: TimeOptions,

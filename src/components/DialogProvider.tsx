@@ -35,14 +35,14 @@ export function DialogProvider({ children }: { children: ReactNode }): ReactNode
     (request) => {
       Keyboard.dismiss();
       hideToasts('all');
-      return new Promise((resolve) => setQueue((waiting) => [...waiting, { ...request, resolve }]));
+      return new Promise((resolve) => setQueue((current) => [...current, { ...request, resolve }]));
     },
     [hideToasts],
   );
 
   function closeDialog(actionId: string | null): void {
     dialog?.resolve(actionId);
-    setQueue((waiting) => waiting.filter((other) => other !== dialog));
+    setQueue((current) => current.filter((other) => other !== dialog));
   }
 
   return (

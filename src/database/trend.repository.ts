@@ -56,7 +56,7 @@ function buildCondition(series: Series, dayRange: DayRange): SqlCondition {
   return joinConditions([buildSeriesCondition(series), buildFilterCondition({ dayRange })]);
 }
 
-/** Returns the buckets that have entries. Units are totalled by day before they are aggregated. */
+/** Returns the non-empty buckets. Units are totalled by day before they are aggregated. */
 export async function selectBuckets(
   database: Database,
   series: Series,

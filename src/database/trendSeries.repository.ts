@@ -6,7 +6,7 @@ import { getEpochDay } from '@/domain/time/localTime';
 import { mergeSeries, type Series } from '@/domain/trends/series';
 import type { Database } from '@/platform/database';
 
-/** Two entries further apart than this are in the same order in local time as in UTC. */
+/** Two measurements further apart than this are in the same order in local time as in UTC. */
 const MAX_OFFSET_DIFFERENCE_MS = 2 * MAX_UTC_OFFSET_MINUTES * MINUTE_MS;
 
 export function buildSeriesCondition({
@@ -18,7 +18,7 @@ export function buildSeriesCondition({
   );
 }
 
-/** Seeks from each label to the next in the index, where DISTINCT would scan every entry. */
+/** Seeks from each label to the next in the index, where DISTINCT would scan every measurement. */
 async function selectUnitLabels(database: Database): Promise<string[]> {
   const rows = await database.selectRows<{ label: string }>(
     `WITH RECURSIVE labels (label) AS (
@@ -32,7 +32,7 @@ async function selectUnitLabels(database: Database): Promise<string[]> {
   return rows.map(({ label }) => label);
 }
 
-/** Matches `unitLabel` exactly. Returns null if no entry does. */
+/** Matches `unitLabel` exactly. Returns null if no measurement does. */
 async function selectExactSeries(
   database: Database,
   scaleType: ScaleType,
@@ -53,7 +53,7 @@ async function selectExactSeries(
   return { ...key, firstDay: getEpochDay(row.first_ms), lastDay: getEpochDay(row.last_ms) };
 }
 
-/** Returns the series of `scaleType` that have entries. Unlabelled units come last. */
+/** Returns the series of `scaleType` that have measurements. Unlabelled units come last. */
 export async function selectSeries(database: Database, scaleType: ScaleType): Promise<Series[]> {
   const unitLabels = scaleType === 'units' ? await selectUnitLabels(database) : [];
   const seriesList: Series[] = [];

@@ -10,7 +10,7 @@ import type { Period } from '@/domain/trends/period';
 
 export type TabRoutes = {
   Home: undefined;
-  /** `unitLabels` narrows a day of units entries to the labels of one trend. Its first is shown. */
+  /** `unitLabels` narrows a day to the labels of one units trend. Its first item is shown. */
   History: { scaleType?: ScaleType; unitLabels?: string[]; epochDay?: EpochDay } | undefined;
   Trends: undefined;
   Export: undefined;

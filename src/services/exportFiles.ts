@@ -27,7 +27,7 @@ export const PAGE_ROW_COUNT = 500;
 /** Without it, Excel reads a CSV file in a legacy encoding. */
 const BYTE_ORDER_MARK = '\uFEFF';
 
-/** Writes one file into `directory` for each requested scale that has a matching entry. */
+/** Writes one file into `directory` for each requested scale that has a matching measurement. */
 export async function writeCsvFiles(
   { connection, adapters: { fileStore } }: ServiceContext,
   { scaleTypes, dayRange, format }: ExportRequest,
@@ -80,6 +80,6 @@ export async function writeCsvFiles(
     // One task for the whole file: an edit between two pages could repeat or omit a row.
     files.push(await connection.runQuery((database) => writeCsvFile(database, scaleType)));
   }
-  // A scale's last entry may have been deleted since it was counted.
+  // A scale's last measurement may have been deleted since it was counted.
   return files.filter(({ rowCount }) => rowCount > 0);
 }

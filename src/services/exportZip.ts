@@ -25,11 +25,11 @@ export async function writeZipFile(
 
   for (const [index, { name, path }] of files.entries()) {
     const bytes = await fileStore.readBytes(path);
-    const measurement = new ZipDeflate(name);
-    zip.add(measurement);
+    const zipEntry = new ZipDeflate(name);
+    zip.add(zipEntry);
     for (let start = 0; start < bytes.length; start += CHUNK_BYTE_COUNT) {
       const end = Math.min(start + CHUNK_BYTE_COUNT, bytes.length);
-      measurement.push(bytes.subarray(start, end), end === bytes.length);
+      zipEntry.push(bytes.subarray(start, end), end === bytes.length);
       await flushOutput();
       const fraction = (index + end / bytes.length) / files.length;
       await reportProgress(controls, { step: 'zip', fraction });

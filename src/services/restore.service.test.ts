@@ -19,7 +19,7 @@ const textArbitrary = fc.oneof(
 );
 const identityFields = { id: fc.uuid(), createdAt: epochMsArbitrary, updatedAt: epochMsArbitrary };
 
-/** Disabled, because a generated schedule may never ring. */
+/** Disabled, because a generated schedule may never fire. */
 const alarmArbitrary = fc
   .tuple(
     createScheduleArbitrary(TIME.nowEpochMs),

@@ -123,7 +123,7 @@ export function createRestoreService(
         });
         return { alarms: changes, wasEmpty: storedCount === 0 };
       });
-      // Every entry now comes from this file, so it is the diary's last backup.
+      // Every measurement now comes from this file, so it is the diary's last backup.
       if (wasEmpty && settings.getSettings().lastBackupAt === null) {
         settings.updateSettings({
           lastBackupAt: Math.min(backup.createdAt, clock.getNowEpochMs()),

@@ -34,9 +34,9 @@ interface PeriodRequest {
 }
 
 export interface TrendService {
-  /** Returns a trend for each series that has entries, in display order. */
+  /** Returns a trend for each series that has measurements, in display order. */
   listTrends(period: OverviewPeriod, today: EpochDay): Promise<Trend[]>;
-  /** Returns null if the series has no entry in any period. */
+  /** Returns null if the series has no measurement in any period. */
   findTrendDetail(key: SeriesKey, request: PeriodRequest): Promise<TrendDetail | null>;
 }
 

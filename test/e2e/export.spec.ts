@@ -60,10 +60,8 @@ test('without a mail app, the files are shared as one zip', async ({ preview }) 
   await expect(preview.getByText('No email app available')).toBeVisible();
   await preview.press('Share or save');
 
-  const measurements = Object.values(
-    unzipSync(await downloadFile(preview, 'tidemark_2027-01-11.zip')),
-  );
-  const rowCount = measurements.flatMap((bytes) => parseCsv(bytes)).length;
-  expect(measurements).toHaveLength(10);
+  const csvFiles = Object.values(unzipSync(await downloadFile(preview, 'tidemark_2027-01-11.zip')));
+  const rowCount = csvFiles.flatMap((bytes) => parseCsv(bytes)).length;
+  expect(csvFiles).toHaveLength(10);
   await expect(preview.getByText(`${rowCount.toLocaleString('en-GB')} entries`)).toBeVisible();
 });

@@ -108,7 +108,7 @@ export class FakeNotifier implements Notifier {
     return dueAt === Infinity ? null : dueAt + this.deliveryDelayMs;
   }
 
-  /** Fires the due requests, or only those of `alarmId`. Returns those that reached the tray. */
+  /** Fires the due requests, or only those of `alarmId`. Returns those that were delivered. */
   deliverDue(alarmId?: string): DeliveredNotification[] {
     this.followTimeZone();
     const dueUntil = this.clock.getNowEpochMs() - this.deliveryDelayMs;
@@ -146,7 +146,7 @@ export class FakeNotifier implements Notifier {
     );
   }
 
-  /** Empties the tray and disarms every request, but still lists them. */
+  /** Clears the delivered notifications and disarms every request, but still lists them. */
   forceStop(): void {
     this.deliveredNotifications = [];
     for (const request of this.requests.values()) request.dueAt = Infinity;
@@ -168,7 +168,7 @@ export class FakeNotifier implements Notifier {
     return { ...content, deliveredAt: dueAt + this.deliveryDelayMs };
   }
 
-  /** A full tray drops the new notification on Android, and the oldest one on iOS. */
+  /** At the limit of delivered notifications, Android drops the new one and iOS the oldest. */
   private addDeliveredNotification(notification: DisplayedNotification): boolean {
     if (this.permission !== 'granted') return false;
     const { deliveredCount } = LIMITS[this.platform];

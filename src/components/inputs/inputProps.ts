@@ -5,7 +5,7 @@ import type { Hue } from '@/hooks/useColor';
 export interface InputProps<T extends ScaleType> {
   draft: ScaleDraft<T>;
   onChange: (draft: ScaleDraft<T>) => void;
-  /** When the entry was taken, or null if it is being taken now. */
+  /** When the measurement was taken, or null if it is being taken now. */
   takenAt: number | null;
   hue: Hue;
 }

@@ -76,12 +76,14 @@ function createRecordParser<Item extends { id: string }>(
   findError: (item: Item) => string | null,
 ): RecordParser<Item> {
   const indexById = new Map<string, number>();
-  const nameRecord = (index: number): string => `${noun} ${formatInteger(index + 1)}`;
+  const formatRecordName = (index: number): string => `${noun} ${formatInteger(index + 1)}`;
 
   return (record, index) => {
     function throwError(cause: string): never {
       const id = v.is(identitySchema, record) ? ` (id ${record.id})` : '';
-      throw new ValidationError(`There is a problem with ${nameRecord(index)}${id}. ${cause}.`);
+      throw new ValidationError(
+        `There is a problem with ${formatRecordName(index)}${id}. ${cause}.`,
+      );
     }
 
     const result = v.safeParse(schema, record);
@@ -90,13 +92,14 @@ function createRecordParser<Item extends { id: string }>(
     const error = findError(item);
     if (error !== null) throwError(error);
     const firstIndex = indexById.get(item.id);
-    if (firstIndex !== undefined) throwError(`It has the same id as ${nameRecord(firstIndex)}`);
+    if (firstIndex !== undefined)
+      throwError(`It has the same id as ${formatRecordName(firstIndex)}`);
     indexById.set(item.id, index);
     return item;
   };
 }
 
-/** Accepts an alarm that never rings, since a diary can hold one. */
+/** Accepts an alarm that never fires, since a diary can hold one. */
 export function createAlarmParser(time: TimeOptions): RecordParser<BackupAlarm> {
   return createRecordParser('alarm', alarmSchema, (alarm) => {
     const errors = Object.values(findAlarmErrors(alarm, time));

@@ -64,7 +64,7 @@ export function findMeasurementError({ value, note }: Measurement): string | nul
 }
 
 /**
- * Returns `original` moved to another local time. An entry that was taken in another zone keeps
+ * Returns `original` moved to another local time. A measurement that was taken in another zone keeps
  * its UTC offset; any other takes the offset that `timeZone` has at the new time.
  */
 export function moveTakenTime(original: TakenTime, localMs: LocalMs, timeZone: string): TakenTime {

@@ -15,7 +15,7 @@ export interface Category {
   description: string;
 }
 
-/** Returns one category for each value of the scale, with its number of entries. */
+/** Returns one category for each value of the scale, with its number of measurements. */
 export function listValueCategories({ series, statistics, valueCounts }: Trend): Category[] {
   const { min, max } = SCALES[series.scaleType].range;
   return Array.from({ length: max - min + 1 }, (_, index) => {

@@ -33,7 +33,7 @@ function describeDifference(scaleType: ScaleType, difference: number): string {
   return `${amount}${unit} ${difference < 0 ? down : up}`;
 }
 
-/** Returns null for the period 'all', and for a period without entries. */
+/** Returns null for the period 'all', and for a period without measurements. */
 export function describeChange(trend: Trend): Change | null {
   const { period, statistics, previousStatistics } = trend;
   const { scaleType } = trend.series;

@@ -1,7 +1,7 @@
 import { isUnlabelledUnits, type SeriesKey } from './series';
 import type { ScaleType } from '@/domain/scales/scaleType';
 
-/** 'points' plots each entry by itself, without any aggregate. */
+/** 'points' plots each measurement by itself, without any aggregate. */
 export type ChartType = 'line' | 'bars' | 'distribution' | 'points';
 
 const CHART_TYPES: Record<ScaleType, ChartType> = {

@@ -30,7 +30,7 @@ function describeCommonTypes(valueCounts: ValueCount[]): string {
   return `Most often ${types.map(({ value }) => value).join(', ')}`;
 }
 
-/** The average or, for unlabelled units, the latest entry. Null for a period without entries. */
+/** The average or, for unlabelled units, the latest measurement. Null for an empty period. */
 export function getHeadline({
   series,
   statistics,

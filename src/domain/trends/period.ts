@@ -45,7 +45,7 @@ export function getPreviousRange(range: DayRange): DayRange {
   return { firstDay: range.firstDay - countDays(range), lastDay: range.firstDay - 1 };
 }
 
-/** Returns `today`, or the later date of an entry that was taken in a time zone further east. */
+/** Returns `today`, or the later date of a measurement that was taken in a time zone further east. */
 export function getCurrentEndDay(extent: DayRange, today: EpochDay): EpochDay {
   const isAhead = extent.lastDay > today && extent.lastDay <= today + MAX_ZONE_DAY_DIFFERENCE;
   return isAhead ? extent.lastDay : today;
@@ -60,7 +60,7 @@ function createTimeline(lastDay: EpochDay, minDayCount: number): Timeline {
 
 /**
  * Returns the period that ends on `endDay`. Without `endDay` it is the current period or, if
- * `extent` lies outside that, the one that ends with the last entry.
+ * `extent` lies outside that, the one that ends with the last measurement.
  */
 export function getTimeline(
   extent: DayRange,

@@ -2,13 +2,13 @@ import type { ScaleType } from '@/domain/scales/scaleType';
 import { SCALES } from '@/domain/scales/scales';
 import type { DayRange } from '@/domain/time/localTime';
 
-/** Identifies the entries that may be aggregated together. Only units have a `unitLabel`. */
+/** Identifies the measurements that may be aggregated together. Only units have a `unitLabel`. */
 export interface SeriesKey {
   scaleType: ScaleType;
   unitLabel: string | null;
 }
 
-/** `firstDay` and `lastDay` are the local dates of the earliest and the latest entry. */
+/** `firstDay` and `lastDay` are the local dates of the earliest and the latest measurement. */
 export interface Series extends SeriesKey, DayRange {
   /** Every stored form of `unitLabel`. They differ only in case. */
   labelVariants: string[];

@@ -1,7 +1,7 @@
 import { findNearestIndex, listTimePoints, splitAtGaps } from './timePoints';
 import type { Trend } from './trend';
 
-/** Entries on days 0, 1 and 8 of ten. */
+/** Measurements on days 0, 1 and 8 of ten. */
 const POINTS = listTimePoints(
   {
     series: { scaleType: 'nrs11' },

@@ -9,7 +9,7 @@ export interface TrendValue {
   secondary: number | null;
 }
 
-/** Aggregates entries or, for labelled units, daily totals. */
+/** Aggregates measurements or, for labelled units, daily totals. */
 export interface Statistics {
   measurementCount: number;
   min: TrendValue;
@@ -39,11 +39,11 @@ export interface Trend {
   series: Series;
   period: Period;
   timeline: Timeline;
-  /** Null if the timeline has no entry. */
+  /** Null if the timeline has no measurement. */
   statistics: Statistics | null;
   /** The same for the period before, which 'all' does not have. */
   previousStatistics: Statistics | null;
-  /** In time order. A bucket without entries is absent. */
+  /** In time order. A bucket without measurements is absent. */
   buckets: Bucket[];
   /** Empty unless the chart type is 'distribution'. */
   valueCounts: ValueCount[];
@@ -52,7 +52,7 @@ export interface Trend {
 }
 
 export interface TrendDetail extends Trend {
-  /** The days of `getHeatMapRange` that have entries. */
+  /** The days of `getHeatMapRange` that have measurements. */
   days: Bucket[];
   dayParts: DayPart[];
 }
@@ -60,7 +60,7 @@ export interface TrendDetail extends Trend {
 const MIN_TIME_OF_DAY_MEASUREMENT_COUNT = 10;
 const MIN_DAY_PART_MEASUREMENT_COUNT = 3;
 
-/** The time of a sleep entry says when it was recorded, and nothing about the sleep. */
+/** The time of a sleep measurement says when it was recorded, and nothing about the sleep. */
 export function hasTimeOfDayView({ series, statistics, dayParts }: TrendDetail): boolean {
   return (
     series.scaleType !== 'sleep' &&

@@ -78,7 +78,7 @@ function FilteredHistory({ navigation, route }: TabScreenProps<'History'>): Reac
           getItemType={(item) => item.type}
           onEndReached={loadNextPage}
           onEndReachedThreshold={2}
-          // By default the list would scroll to keep a newly saved entry above the visible rows.
+          // By default the list would scroll to keep a newly saved measurement above the visible rows.
           maintainVisibleContentPosition={{ disabled: true }}
           keyboardDismissMode="on-drag"
           keyboardShouldPersistTaps="handled"

@@ -81,7 +81,7 @@ export function MeasurementDetailScreen({
       <View className="gap-4">
         <ScaleInput
           draft={form.draft}
-          // An entry moved to a later time must not be compared with its own stored row.
+          // A measurement moved to a later time must not be compared with its own stored row.
           takenAt={takenAt}
           onChange={(draft) => setForm({ ...form, ...replaceDraft(form, draft) })}
         />

@@ -20,7 +20,7 @@ interface ExportForm {
   query: UseQueryResult<DiaryCounts>;
   request: ExportRequest;
   rangeChoice: RangeChoice;
-  /** The scales that have an entry in the range. */
+  /** The scales that have a measurement in the range. */
   availableTypes: ScaleType[];
   setRangeChoice: (choice: RangeChoice) => void;
   toggleFile: (scaleType: ScaleType) => void;

@@ -19,7 +19,7 @@ interface NextPrompt {
   fireAt: number;
 }
 
-/** Considers only the alarms that will really ring. */
+/** Considers only the alarms that will fire. */
 function findNextPrompt(alarmStatuses: AlarmWithStatus[]): NextPrompt | undefined {
   return alarmStatuses
     .flatMap(({ alarm, status }) =>

@@ -7,7 +7,7 @@ import { Notice } from '@/components/Notice';
 import { useNotificationPermission } from '@/hooks/useNotificationPermission';
 import { useServices } from '@/hooks/useServices';
 
-/** Explains why enabled alarms will not ring, with the action that fixes it. */
+/** Explains why enabled alarms will not fire, with the action that fixes it. */
 export function SchedulerNotice({
   alarmStatuses,
 }: {

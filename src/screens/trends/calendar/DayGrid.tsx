@@ -88,7 +88,7 @@ function DayCell(props: DayGridProps & { epochDay: EpochDay }): ReactNode {
   );
 }
 
-/** A calendar of `range`. A day with entries shows its value, and opens History. */
+/** A calendar of `range`. A day with measurements shows its value, and opens History. */
 export function DayGrid(props: DayGridProps): ReactNode {
   const localTime = useLocalTime();
   const isSingleRow = countDays(props.range) <= 7;
